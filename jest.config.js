@@ -1,0 +1,39 @@
+const ESM_PACKAGES = [
+  '.pnpm',
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'nativewind',
+  '@shopify/flash-list',
+  '@reduxjs/toolkit',
+  'react-redux',
+  'immer',
+  'p-limit',
+  'p-timeout',
+  'yocto-queue',
+];
+
+const sharedOptions = {
+  moduleNameMapper: { '\\.css$': '<rootDir>/test/support/empty-module.js', '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
+};
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'unit',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'screens',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
+    },
+  ],
+};

@@ -1,0 +1,18 @@
+import type { Language } from './language';
+
+const BANGLA_DIGITS = '০১২৩৪৫৬৭৮৯';
+
+export function localizeDigits(value: string | number, language: Language): string {
+  const text = String(value);
+  return language === 'bn' ? text.replace(/[0-9]/g, (digit) => BANGLA_DIGITS[Number(digit)]) : text;
+}
+
+export function toLatinDigits(text: string): string {
+  return text.replace(/[০-৯]/g, (digit) => String(BANGLA_DIGITS.indexOf(digit)));
+}
+
+/** Parses Bangla or Latin digits, with optional thousands commas. Returns null for any other text. */
+export function parseWholeNumber(text: string): number | null {
+  const digits = toLatinDigits(text).trim();
+  return /^(\d+|\d{1,3}(,\d{2,3})*,\d{3})$/.test(digits) ? Number(digits.replaceAll(',', '')) : null;
+}

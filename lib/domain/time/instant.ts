@@ -1,0 +1,19 @@
+/** Milliseconds since the Unix epoch. */
+export type Instant = number;
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export function addMinutes(instant: Instant, minutes: number): Instant {
+  return instant + minutes * MINUTE_MS;
+}
+
+export function floorToMinute(instant: Instant): Instant {
+  return Math.floor(instant / MINUTE_MS) * MINUTE_MS;
+}
+
+export function ceilToMinute(instant: Instant): Instant {
+  return Math.ceil(instant / MINUTE_MS) * MINUTE_MS;
+}

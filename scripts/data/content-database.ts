@@ -1,0 +1,56 @@
+import { Database } from 'node-sqlite3-wasm';
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { CONTENT_DATABASE_PATH, CONTENT_MANIFEST_PATH, GENERATED_DIRECTORY, PROJECT_ROOT } from '../paths';
+
+const INPUT_DIRECTORIES = ['assets/data', 'scripts/data', 'lib/domain'];
+
+function hashInputs(): string {
+  const filePaths = INPUT_DIRECTORIES.flatMap((directory) =>
+    readdirSync(path.join(PROJECT_ROOT, directory), { recursive: true, withFileTypes: true }),
+  )
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.join(entry.parentPath, entry.name))
+    .sort();
+  const hash = createHash('sha256');
+  for (const filePath of [...filePaths, path.join(PROJECT_ROOT, 'package-lock.json')]) {
+    hash.update(path.relative(PROJECT_ROOT, filePath)).update(readFileSync(filePath));
+  }
+  return hash.digest('hex');
+}
+
+function isUpToDate(inputHash: string): boolean {
+  if (!existsSync(CONTENT_DATABASE_PATH) || !existsSync(CONTENT_MANIFEST_PATH)) return false;
+  return JSON.parse(readFileSync(CONTENT_MANIFEST_PATH, 'utf8')).inputHash === inputHash;
+}
+
+async function writeDatabase(): Promise<void> {
+  // Imported on demand, so that an up-to-date build does not load the data packages.
+  const { TABLE_WRITERS } = await import('./table-writers');
+  const temporaryPath = `${CONTENT_DATABASE_PATH}.${process.pid}.tmp`;
+  const database = new Database(temporaryPath);
+  try {
+    database.exec('BEGIN');
+    for (const writeTables of TABLE_WRITERS) writeTables(database);
+    database.exec('COMMIT; VACUUM');
+    database.close();
+    renameSync(temporaryPath, CONTENT_DATABASE_PATH);
+  } finally {
+    if (database.isOpen) database.close();
+    rmSync(temporaryPath, { force: true });
+  }
+}
+
+/** Builds the content database and its manifest if any input changed. Returns whether it did. */
+export async function buildContentDatabase(): Promise<boolean> {
+  const inputHash = hashInputs();
+  if (isUpToDate(inputHash)) return false;
+
+  mkdirSync(GENERATED_DIRECTORY, { recursive: true });
+  await writeDatabase();
+  const version = createHash('sha256').update(readFileSync(CONTENT_DATABASE_PATH)).digest('hex').slice(0, 12);
+  writeFileSync(CONTENT_MANIFEST_PATH, JSON.stringify({ version, inputHash }));
+  return true;
+}

@@ -19,6 +19,10 @@ interface ZoneCache {
 
 const zoneCaches = new Map<string, ZoneCache>();
 
+export function clearTimeZoneCache(): void {
+  zoneCaches.clear();
+}
+
 function getZoneCache(tz: string): ZoneCache {
   let cache = zoneCaches.get(tz);
   if (!cache) {

@@ -1,0 +1,14 @@
+import type { Coordinates } from '../place/place';
+import { DAY_MS, type Instant } from '../time/instant';
+import { DEGREE } from './angle';
+import { createEphemeris } from './ephemeris';
+import { createObserver, createSunPath, getSinAltitude } from './sun-path';
+
+const ephemeris = createEphemeris();
+
+/** The altitude of the sun's centre in degrees, without refraction: -0.8333 at sunrise. */
+export function getSunAltitude(instant: Instant, coordinates: Coordinates): number {
+  const solarDay = Math.floor(instant / DAY_MS + coordinates.lon / 360);
+  const sinAltitude = getSinAltitude(createSunPath(createObserver(coordinates, ephemeris), solarDay), instant);
+  return Math.asin(Math.max(-1, Math.min(1, sinAltitude))) / DEGREE;
+}

@@ -62,7 +62,7 @@ body:
                 - [শাফেয়ি, '২', '৮ বা ১২']
                 - [হাম্বলি, '২', '৮']
           - bullets:
-              - হানাফি মতে চার রাকাত বা তার বেশি পড়া মুস্তাহাব। আদ-দুররুল মুখতার আট রাকাতকে উত্তম বলেছে।
+              - হানাফি মতে চার রাকাত বা তার বেশি পড়া মুস্তাহাব। আদ-দুররুল মুখতারে আট রাকাত উত্তম হওয়ার মতও এসেছে।
               - শাফেয়ি মাজহাবের অধিকাংশ ফকিহ বলেন আট (আল-মাজমু); মিনহাজুত তালিবিনে আছে বারো।
               - মালিকি সংখ্যাটি মাওয়াহিবুল জালিল থেকে, হাম্বলি সংখ্যাটি আর-রাওদুল মুরবি থেকে নেওয়া।
           - narration:
@@ -234,7 +234,7 @@ body:
                 - ["Shafi'i", '2', '8 or 12']
                 - [Hanbali, '2', '8']
           - bullets:
-              - Hanafis recommend four or more, and al-Durr al-Mukhtar calls eight the best.
+              - Hanafis recommend four or more, and al-Durr al-Mukhtar reports the view that eight is best.
               - Most Shafi'i jurists say eight (al-Majmu'); Minhaj al-Talibin says twelve.
               - The Maliki figures are from Mawahib al-Jalil, and the Hanbali from al-Rawd al-Murbi'.
           - narration:

@@ -367,6 +367,7 @@ sources:
     number: 586
     grades: [{ grade: hasan-gharib, by: tirmidhi }, { grade: hasan, by: albani }, { grade: weak, by: zubair-ali-zai }]
   - { book: tirmidhi, number: 598, grades: [{ grade: hasan, by: albani }] }
+  - { book: adab-mufrad, number: 619, grades: [{ grade: sahih, by: albani }] }
   - citation:
       bn: আদ-দুররুল মুখতার ও রদ্দুল মুহতার, নামাজের সময়, নামাজের শর্ত এবং বিতর ও নফল অধ্যায়
       en: al-Durr al-Mukhtar with Radd al-Muhtar, on prayer times, the conditions of prayer, and Witr and voluntary prayers

@@ -75,9 +75,14 @@ export function findDusk(path: SunPath, depression: number): Instant | null {
 
 /** When an object's shadow exceeds its noon shadow by `shadowFactor` times its height. Null without a noon shadow. */
 export function findAsr(path: SunPath, shadowFactor: number): Instant | null {
-  const sinNoonAltitude = getSinAltitude(path, path.transit);
-  if (sinNoonAltitude <= 0) return null;
-  const noonShadow = Math.sqrt(Math.max(0, 1 - sinNoonAltitude * sinNoonAltitude)) / sinNoonAltitude;
-  const shadow = noonShadow + shadowFactor;
+  const { sinLatitude, cosLatitude } = path.observer;
+  const sinDeclination = getSinDeclination(path.segment, path.transit);
+  const cosDeclination = Math.sqrt(1 - sinDeclination * sinDeclination);
+  // The noon shadow is the tangent of the zenith distance, latitude minus declination.
+  const sinZenithDistance = Math.abs(sinLatitude * cosDeclination - cosLatitude * sinDeclination);
+  const cosZenithDistance = cosLatitude * cosDeclination + sinLatitude * sinDeclination;
+  if (cosZenithDistance <= 0) return null;
+
+  const shadow = sinZenithDistance / cosZenithDistance + shadowFactor;
   return findCrossing(path, 1 / Math.sqrt(1 + shadow * shadow), SETTING);
 }

@@ -1,0 +1,83 @@
+import { fromHijriDate, RAMADAN_MONTH } from '@/lib/domain/calendar/hijri-date';
+import type { OfficialRamadanRow } from '@/lib/domain/fasting/district-data';
+import { parseWholeNumber } from '@/lib/domain/text/digits';
+import { type CivilDate, formatIsoDate } from '@/lib/domain/time/civil-date';
+
+import { parseSheetRecords } from './official-ramadan-csv';
+import { parseSheetRow, type SheetRow } from './official-ramadan-row';
+
+const MIN_RAMADAN_DAYS = 29;
+const MAX_REPORTED_ERRORS = 20;
+
+export interface DistrictRamadanRow extends OfficialRamadanRow {
+  districtId: string;
+}
+
+function assertNoErrors(errors: string[]): void {
+  if (errors.length === 0) return;
+  const omittedCount = errors.length - MAX_REPORTED_ERRORS;
+  const lines =
+    omittedCount > 0 ? [...errors.slice(0, MAX_REPORTED_ERRORS), `and ${omittedCount} more errors`] : errors;
+  throw new Error(lines.join('\n'));
+}
+
+function parseRows(text: string, tableStart: CivilDate): SheetRow[] {
+  const rows: SheetRow[] = [];
+  const errors: string[] = [];
+  for (const record of parseSheetRecords(text)) {
+    try {
+      rows.push(parseSheetRow(record, tableStart));
+    } catch (error) {
+      errors.push(`line ${record.lineNumber}: ${(error as Error).message}`);
+    }
+  }
+  assertNoErrors(errors);
+  if (rows.length === 0) throw new Error('no rows follow the header');
+  return rows;
+}
+
+/** Every district in the file must have each day exactly once, up to the file's last day. */
+function findDayErrors(rows: SheetRow[]): string[] {
+  const dayCount = Math.max(MIN_RAMADAN_DAYS, ...rows.map((row) => row.dayNumber));
+  const errors: string[] = [];
+  for (const districtId of new Set(rows.map((row) => row.districtId))) {
+    const districtRows = rows.filter((row) => row.districtId === districtId);
+    for (let dayNumber = 1; dayNumber <= dayCount; dayNumber++) {
+      const [first, ...repeats] = districtRows.filter((row) => row.dayNumber === dayNumber);
+      if (!first)
+        errors.push(
+          `day ${dayNumber} of ${districtId} is missing; its rows start at line ${districtRows[0].lineNumber}`,
+        );
+      for (const { lineNumber } of repeats) {
+        errors.push(`line ${lineNumber}: day ${dayNumber} of ${districtId} repeats line ${first.lineNumber}`);
+      }
+    }
+  }
+  return errors;
+}
+
+/** Every row must imply the same 1 Ramadan as the first row. */
+function findDateErrors([first, ...others]: SheetRow[]): string[] {
+  return others.flatMap(({ lineNumber, dayNumber, date }) => {
+    const expected = first.date + dayNumber - first.dayNumber;
+    if (date === expected) return [];
+    return `line ${lineNumber}: date is ${formatIsoDate(date)}, but line ${first.lineNumber} puts day ${dayNumber} on ${formatIsoDate(expected)}`;
+  });
+}
+
+/** Parses and validates one year's file. Throws an error that names `fileName` and each invalid line. */
+export function parseOfficialRamadanFile(fileName: string, text: string): DistrictRamadanRow[] {
+  const hijriYear = parseWholeNumber(fileName.replace(/\.csv$/i, ''));
+  const tableStart = hijriYear === null ? null : fromHijriDate({ year: hijriYear, month: RAMADAN_MONTH, day: 1 }, 0);
+  if (hijriYear === null || tableStart === null) {
+    throw new Error(`${fileName} must be named after its Hijri year, such as 1448.csv.`);
+  }
+
+  try {
+    const rows = parseRows(text, tableStart);
+    assertNoErrors([...findDayErrors(rows), ...findDateErrors(rows)]);
+    return rows.map(({ lineNumber, ...row }) => ({ hijriYear, ...row })).sort((a, b) => a.date - b.date);
+  } catch (error) {
+    throw new Error(`${fileName} is invalid:\n${(error as Error).message}`, { cause: error });
+  }
+}

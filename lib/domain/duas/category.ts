@@ -1,0 +1,23 @@
+import type { LocalizedText } from '../text/language';
+import type { DuaSummary } from './dua';
+
+/** In display order. */
+export const DUA_CATEGORY_IDS = ['daily', 'masnun', 'hisn', 'rabbana', 'ruqyah', 'fasting'] as const;
+export type DuaCategoryId = (typeof DUA_CATEGORY_IDS)[number];
+
+export interface DuaCategorySummary {
+  id: DuaCategoryId;
+  duaCount: number;
+}
+
+export interface DuaGroup {
+  id: string;
+  title: LocalizedText;
+  duas: DuaSummary[];
+}
+
+/** A dua appears at most once in a category. */
+export interface DuaCategory extends DuaCategorySummary {
+  note: LocalizedText | null;
+  groups: DuaGroup[];
+}

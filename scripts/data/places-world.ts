@@ -21,8 +21,8 @@ const CITIES_LISTED_PER_COUNTRY = 10;
 const MIN_POPULATION_FOR_LATIN_ALTERNATES = 500_000;
 
 const BANGLA_NAME_PATTERN = /^[\u0980-\u09FF]/;
-/** Capitalised ASCII, which excludes GeoNames' airport codes and machine transliterations. */
-const LATIN_NAME_PATTERN = /^[A-Z][a-z][A-Za-z' -]{2,14}$/;
+/** One capitalised word, which excludes GeoNames' airport codes, nicknames and machine transliterations. */
+const LATIN_NAME_PATTERN = /^[A-Z][a-z]{4,9}$/;
 
 function listAlternateNames(city: GeoNamesCity): string[] {
   const isMajorCity = isCapital(city) || city.population >= MIN_POPULATION_FOR_LATIN_ALTERNATES;

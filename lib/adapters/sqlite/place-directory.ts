@@ -9,7 +9,7 @@ const KM_PER_DEGREE = 111.2;
 
 // A place in the device's zone is preferred up to `factor × the nearest place's distance + margin`.
 const ZONE_DISTANCE_FACTOR = 3;
-const ZONE_DISTANCE_MARGIN_KM = 25;
+const ZONE_DISTANCE_MARGIN_KM = 40;
 
 interface NearestPlace {
   row: PlaceRow;

@@ -1,0 +1,67 @@
+import type { Database } from 'node-sqlite3-wasm';
+import * as v from 'valibot';
+
+import { DUA_KINDS, type Dua, type DuaPart } from '@/lib/domain/duas/dua';
+
+import { findDuplicates } from '../content/duplicates';
+import { createPassageSchema } from '../content/quran-schemas';
+import {
+  AliasesSchema,
+  BanglaTextSchema,
+  createKeyedUnionSchema,
+  createListSchema,
+  IdSchema,
+  LocalizedTextSchema,
+  mapSchema,
+  PositiveIntegerSchema,
+} from '../content/schemas';
+import { createSourcesSchema } from '../content/source-schema';
+import { assertNoErrors, parseYamlFiles, type YamlFile } from '../content/yaml-files';
+import { VowelledArabicSchema } from './arabic-schema';
+
+export interface DuaEntry extends Dua {
+  aliases: string[];
+  filePath: string;
+}
+
+const PART_FIELDS = {
+  label: v.nullish(LocalizedTextSchema, null),
+  pronunciation: BanglaTextSchema,
+  meaning: BanglaTextSchema,
+  repeat: v.optional(PositiveIntegerSchema, 1),
+};
+
+function createPartSchema(database: Database) {
+  const arabicPartSchema = v.strictObject({ ...PART_FIELDS, arabic: VowelledArabicSchema });
+  const quranPartSchema = v.strictObject({ ...PART_FIELDS, quran: createPassageSchema(database) });
+  return createKeyedUnionSchema<DuaPart>({
+    arabic: mapSchema(arabicPartSchema, ({ repeat, ...part }) => ({ ...part, quranRange: null, repeatCount: repeat })),
+    quran: mapSchema(quranPartSchema, ({ repeat, quran, ...part }) => ({
+      ...part,
+      arabic: quran.arabic,
+      quranRange: quran.range,
+      repeatCount: repeat,
+    })),
+  });
+}
+
+function createDuaSchema(database: Database) {
+  return v.strictObject({
+    id: IdSchema,
+    title: LocalizedTextSchema,
+    aliases: AliasesSchema,
+    kind: v.optional(v.picklist(DUA_KINDS), 'dua'),
+    usage: LocalizedTextSchema,
+    parts: createListSchema(createPartSchema(database)),
+    note: v.nullish(LocalizedTextSchema, null),
+    sources: createSourcesSchema(database),
+  });
+}
+
+export function parseDuaEntries(files: YamlFile[], database: Database): DuaEntry[] {
+  const entries = parseYamlFiles(files, createListSchema(createDuaSchema(database))).flatMap((duas, index) =>
+    duas.map((dua) => ({ ...dua, filePath: files[index].path })),
+  );
+  assertNoErrors(findDuplicates(entries).map(({ filePath, id }) => `${filePath}: id: "${id}" is a duplicate`));
+  return entries;
+}

@@ -6,5 +6,5 @@ groups:
     title: { bn: রোজা অবস্থায়, en: While fasting }
     duas: [invited-while-fasting, insulted-while-fasting]
   - id: moon-qadr-eid
-    title: { bn: 'চাঁদ, শবে কদর ও ঈদ', en: 'The new moon, Laylat al-Qadr and Eid' }
-    duas: [new-moon, laylat-al-qadr, takbir-tashriq]
+    title: { bn: নতুন চাঁদ ও শবে কদর, en: The new moon and Laylat al-Qadr }
+    duas: [new-moon, laylat-al-qadr]

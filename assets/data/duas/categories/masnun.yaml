@@ -52,6 +52,7 @@ groups:
       - after-duha
       - after-witr
       - istikhara
+      - takbir-tashriq
   - id: before-sleep
     title: { bn: ঘুমের আগে, en: Before sleep }
     duas:

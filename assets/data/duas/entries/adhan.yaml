@@ -39,8 +39,8 @@
   title: { bn: আজানের জবাব, en: Answering the adhan }
   aliases: [আজানের উত্তর]
   usage:
-    bn: মুয়াজ্জিন যা বলেন, তাঁর পরে তা-ই বলুন। শুধু ‘হাইয়া আলাস সালাহ’ ও ‘হাইয়া আলাল ফালাহ’ শুনে প্রতিবার এটি বলুন।
-    en: Repeat each line after the muezzin, but answer each "Hayya alas-salah" and "Hayya alal-falah" with this.
+    bn: মুয়াজ্জিন যা বলেন, তাঁর পরে তা-ই বলুন। শুধু “হাইয়া ‘আলাস সালাহ” ও “হাইয়া ‘আলাল ফালাহ” শুনে প্রতিবার এটি বলুন।
+    en: Repeat each line after the muezzin, but answer each “Hayya alas-salah” and “Hayya alal-falah” with this.
   parts:
     - arabic: لَا حَوْلَ وَلَا قُوَّةَ إِلَّا بِاللَّهِ
       pronunciation: লা হাওলা ওয়া লা ক্বুওওয়াতা ইল্লা বিল্লাহ।
@@ -60,10 +60,10 @@
   parts:
     - arabic: اللَّهُمَّ رَبَّ هَذِهِ الدَّعْوَةِ التَّامَّةِ وَالصَّلَاةِ الْقَائِمَةِ، آتِ مُحَمَّدًا الْوَسِيلَةَ وَالْفَضِيلَةَ، وَابْعَثْهُ مَقَامًا مَحْمُودًا الَّذِي وَعَدْتَهُ
       pronunciation: আল্লাহুম্মা রাব্বা হাযিহিদ দা‘ওয়াতিত তাম্মাতি ওয়াস সালাতিল ক্বাইমাহ, আতি মুহাম্মাদানিল ওয়াসীলাতা ওয়াল ফাদীলাহ, ওয়াব‘আছহু মাক্বামাম মাহমূদানিল্লাযী ওয়া‘আত্তাহ।
-      meaning: হে আল্লাহ, এই পূর্ণাঙ্গ আহ্বান ও আসন্ন নামাজের রব, মুহাম্মাদ (সা.)-কে ওয়াসিলা (জান্নাতের বিশেষ স্থান) ও শ্রেষ্ঠ মর্যাদা দান করুন। তাঁকে সেই প্রশংসিত স্থানে পৌঁছে দিন, যার ওয়াদা আপনি তাঁকে দিয়েছেন।
+      meaning: হে আল্লাহ, এই পূর্ণাঙ্গ আহ্বান ও প্রতিষ্ঠিত নামাজের রব, মুহাম্মাদ (সা.)-কে ওয়াসিলা (জান্নাতের বিশেষ স্থান) ও শ্রেষ্ঠ মর্যাদা দান করুন। তাঁকে সেই প্রশংসিত স্থানে পৌঁছে দিন, যার ওয়াদা আপনি তাঁকে দিয়েছেন।
   note:
-    bn: যে আজান শুনে এটি পড়ে, কিয়ামতের দিন সে নবী (সা.)-এর সুপারিশ পাবে। শেষে প্রচলিত ‘ইন্নাকা লা তুখলিফুল মীআদ’ অংশটি বায়হাকির বর্ণনায় আছে, বুখারির এই পাঠে নেই।
-    en: Whoever says it on hearing the adhan will have the Prophet's intercession on the Day of Resurrection. The familiar ending "innaka la tukhliful-mi'ad" is in al-Bayhaqi's report, not in this text of Bukhari.
+    bn: যে আজান শুনে এটি পড়ে, কিয়ামতের দিন সে নবীজি (সা.)-এর সুপারিশ পাবে। শেষে প্রচলিত “ইন্নাকা লা তুখলিফুল মী‘আদ” অংশটি বায়হাকির বর্ণনায় আছে, বুখারির এই পাঠে নেই।
+    en: Whoever says it on hearing the adhan will have the Prophet's intercession on the Day of Resurrection. The familiar ending “innaka la tukhliful-mi'ad” is in al-Bayhaqi's report, not in this text of Bukhari.
   sources:
     - { book: bukhari, number: 614 }
     - { book: muslim, number: 384 }

@@ -46,19 +46,23 @@
   parts:
     - arabic: بَارَكَ اللَّهُ لَكَ فِي الْمَوْهُوبِ لَكَ، وَشَكَرْتَ الْوَاهِبَ، وَبَلَغَ أَشُدَّهُ، وَرُزِقْتَ بِرَّهُ
       pronunciation: বারাকাল্লাহু লাকা ফিল মাওহূবি লাক, ওয়া শাকারতাল ওয়াহিব, ওয়া বালাগা আশুদ্দাহ, ওয়া রুযিক্বতা বিররাহ।
-      meaning: আল্লাহ আপনাকে যে সন্তান দিয়েছেন তাতে বরকত দিন। আপনি দাতার শুকরিয়া আদায় করুন, সন্তান পরিণত বয়সে পৌঁছাক, আর আপনি তার সদ্ব্যবহার পান।
+      meaning: আল্লাহ আপনাকে যে সন্তান দিয়েছেন তাতে বরকত দিন। আপনি যেন দাতার শুকরিয়া আদায় করতে পারেন, সন্তান যেন পরিণত বয়সে পৌঁছায়, আর আপনি যেন তার সদ্ব্যবহার পান।
       label: { bn: শুভেচ্ছা, en: The greeting }
     - arabic: بَارَكَ اللَّهُ لَكَ وَبَارَكَ عَلَيْكَ، وَجَزَاكَ اللَّهُ خَيْرًا، وَرَزَقَكَ اللَّهُ مِثْلَهُ، وَأَجْزَلَ ثَوَابَكَ
       pronunciation: বারাকাল্লাহু লাকা ওয়া বারাকা ‘আলাইক, ওয়া জাযাকাল্লাহু খাইরা, ওয়া রাযাক্বাকাল্লাহু মিছলাহ, ওয়া আজযালা ছাওয়াবাক।
       meaning: আল্লাহ আপনাকে বরকত দিন এবং আপনার ওপর বরকত বর্ষণ করুন। আল্লাহ আপনাকে উত্তম প্রতিদান দিন, আপনাকেও এমন সন্তান দিন, আর আপনাকে অঢেল সওয়াব দিন।
       label: { bn: জবাব, en: The reply }
   note:
-    bn: এটি নবীজি (সা.)-এর হাদিস নয়। শুভেচ্ছাটি তাবেয়ি হাসান বসরির কথা হিসেবে বর্ণিত; জবাবটি ইমাম নববি উল্লেখ করেছেন।
-    en: This is not a hadith of the Prophet. The greeting is reported from the Successor al-Hasan al-Basri; an-Nawawi gives the reply.
+    bn: এটি নবীজি (সা.)-এর হাদিস নয়। ইমাম নববি শুভেচ্ছাটি হুসাইন (রা.)-এর নামে উল্লেখ করেছেন, তবে ব্যাখ্যাকার ইবনে আল্লানের উদ্ধৃত বর্ণনায় এটি তাবেয়ি হাসান বসরি (রহ.)-এর কথা। জবাবটি নববি কাছাকাছি শব্দে নমুনা হিসেবে দিয়েছেন।
+    en: This is not a hadith of the Prophet. Al-Nawawi attributes the greeting to al-Husayn, but the reports quoted by his commentator Ibn Allan have it from the Successor al-Hasan al-Basri. Al-Nawawi suggests the reply in nearly these words.
   sources:
+    - citation: { bn: 'হিসনুল মুসলিম, অধ্যায় ৪৭', en: 'Hisn al-Muslim, chapter 47' }
     - citation:
         bn: নববি, আল-আজকার, নবজাতকের শুভেচ্ছা প্রসঙ্গ
-        en: an-Nawawi, al-Adhkar, on congratulating a new parent
+        en: al-Nawawi, al-Adhkar, on congratulating a new parent
+    - citation:
+        bn: ইবনে আল্লান, আল-ফুতুহাতুর রাব্বানিয়া ৬/১০৮
+        en: Ibn Allan, al-Futuhat al-Rabbaniyya 6/108
 
 - id: at-nightfall
   title: { bn: সন্ধ্যা নামলে ঘরের আদব, en: Household manners at nightfall }

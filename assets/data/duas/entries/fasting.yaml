@@ -48,7 +48,7 @@
   parts:
     - arabic: أَفْطَرَ عِنْدَكُمُ الصَّائِمُونَ، وَأَكَلَ طَعَامَكُمُ الْأَبْرَارُ، وَصَلَّتْ عَلَيْكُمُ الْمَلَائِكَةُ
       pronunciation: আফতারা ‘ইনদাকুমুস সাইমূন, ওয়া আকালা তা‘আমাকুমুল আবরার, ওয়া সাল্লাত ‘আলাইকুমুল মালাইকাহ।
-      meaning: রোজাদারেরা আপনাদের কাছে ইফতার করুন, নেককার মানুষেরা আপনাদের খাবার খান, আর ফেরেশতারা আপনাদের জন্য রহমতের দোয়া করুন।
+      meaning: রোজাদারেরা যেন আপনাদের কাছে ইফতার করেন, নেককার মানুষেরা যেন আপনাদের খাবার খান, আর ফেরেশতারা যেন আপনাদের জন্য রহমতের দোয়া করেন।
   sources:
     - { book: abudawud, number: 3854, grades: [{ grade: sahih, by: albani }] }
     - { book: ibnmajah, number: 1747, grades: [{ grade: sahih, by: darussalam }] }
@@ -59,13 +59,15 @@
   usage: { bn: যেকোনো মাসের নতুন চাঁদ দেখে একবার পড়ুন।, en: 'Once, on seeing the new crescent of any month.' }
   parts:
     - arabic: اللَّهُمَّ أَهْلِلْهُ عَلَيْنَا بِالْيُمْنِ وَالْإِيمَانِ، وَالسَّلَامَةِ وَالْإِسْلَامِ، رَبِّي وَرَبُّكَ اللَّهُ
-      pronunciation: আল্লাহুম্মা আহলিলহু ‘আলাইনা বিলইউমনি ওয়াল ঈমান, ওয়াস সালামাতি ওয়াল ইসলাম, রাব্বী ওয়া রাব্বুকাল্লাহ।
+      pronunciation: আল্লাহুম্মা আহলিলহু ‘আলাইনা বিল ইউমনি ওয়াল ঈমান, ওয়াস সালামাতি ওয়াল ইসলাম, রাব্বী ওয়া রাব্বুকাল্লাহ।
       meaning: হে আল্লাহ, এই চাঁদকে আমাদের ওপর উদিত করুন বরকত ও ঈমান, নিরাপত্তা ও ইসলামের সঙ্গে। হে চাঁদ, আমার ও তোমার রব আল্লাহ।
   note:
-    bn: দোয়াটি “আহিল্লাহূ ‘আলাইনা বিলআমনি” শব্দেও পরিচিত। তিরমিজি হাদিসটিকে হাসান গরিব বলেছেন; কারও কারও মতে এর সনদ দুর্বল।
-    en: It is also known with the words “ahillahu alayna bil-amni”. Tirmidhi grades it hasan gharib; some hold its chain to be weak.
+    bn: দোয়াটি “আহিল্লাহূ ‘আলাইনা বিল আমনি” শব্দেও পরিচিত। তিরমিজি হাদিসটিকে হাসান গরিব বলেছেন; এর মান নিয়ে মতভেদ আছে।
+    en: It is also known with the words “ahillahu alayna bil-amni”. Tirmidhi calls the hadith hasan gharib; its grade is disputed.
   sources:
-    - { book: tirmidhi, number: 3451, grades: [{ grade: hasan-gharib, by: tirmidhi }] }
+    - book: tirmidhi
+      number: 3451
+      grades: [{ grade: sahih, by: albani }, { grade: weak, by: zubair-ali-zai }]
 
 - id: laylat-al-qadr
   title: { bn: শবে কদরের দোয়া, en: Laylat al-Qadr }

@@ -128,7 +128,7 @@
       pronunciation: আল্লাহুম্মা লা সাহলা ইল্লা মা জা‘আলতাহূ সাহলা, ওয়া আনতা তাজ‘আলুল হাযনা ইযা শি’তা সাহলা।
       meaning: হে আল্লাহ, আপনি সহজ না করলে কিছুই সহজ নয়। আর আপনি চাইলে কঠিনকেও সহজ করে দেন।
   sources:
-    - citation: { bn: 'ইবনুস সুন্নি, আমালুল ইয়াওমি ওয়াল লাইলাহ ৩৫১', en: 'Ibn as-Sunni, Amal al-Yawm wal-Layla 351' }
+    - citation: { bn: 'ইবনুস সুন্নি, আমালুল ইয়াওমি ওয়াল লাইলাহ ৩৫১', en: 'Ibn al-Sunni, Amal al-Yawm wal-Layla 351' }
       grades: [{ grade: sahih, by: ibn-hajar }]
     - citation: { bn: সহিহ ইবনে হিব্বান ৯৭৪, en: Sahih Ibn Hibban 974 }
       grades: [{ grade: sahih, by: ibn-hibban }]
@@ -224,7 +224,9 @@
     - arabic: اللَّهُمَّ لَا خَيْرَ إِلَّا خَيْرُكَ، وَلَا طَيْرَ إِلَّا طَيْرُكَ، وَلَا إِلَهَ غَيْرُكَ
       pronunciation: আল্লাহুম্মা লা খাইরা ইল্লা খাইরুক, ওয়া লা তাইরা ইল্লা তাইরুক, ওয়া লা ইলাহা গাইরুক।
       meaning: হে আল্লাহ, আপনার দেওয়া কল্যাণ ছাড়া কোনো কল্যাণ নেই। আপনার ফয়সালার বাইরে শুভ-অশুভ বলে কিছু নেই। আর আপনি ছাড়া কোনো উপাস্য নেই।
-  note: { bn: নবীজি (সা.) কুলক্ষণ মানাকে শিরক বলেছেন।, en: The Prophet called belief in bad omens shirk. }
+  note:
+    bn: নবীজি (সা.) কুলক্ষণ মানাকে শিরক বলেছেন (আবু দাউদ ৩৯১০)। দোয়াটি মুসনাদে আহমাদের। হাইসামি বলেন, এর বর্ণনাকারী ইবনে লাহিআর মধ্যে কিছু দুর্বলতা থাকলেও তাঁর হাদিস হাসান।
+    en: The Prophet called belief in bad omens shirk (Abu Dawud 3910). The dua is from Musnad Ahmad. Al-Haythami says that its narrator Ibn Lahi'a has some weakness, though his hadith is hasan.
   sources:
     - citation: { bn: মুসনাদে আহমাদ ৭০৪৫, en: Musnad Ahmad 7045 }
       grades: [{ grade: sahih, by: albani }]
@@ -238,7 +240,7 @@
     en: When you admire something about a person, pray for blessing on them. The hadith sets no wording.
   parts:
     - arabic: إِذَا رَأَى أَحَدُكُمْ مِنْ أَخِيهِ مَا يُعْجِبُهُ فَلْيَدْعُ لَهُ بِالْبَرَكَةِ
-      pronunciation: ইযা রাআ আহাদুকুম মিন আখীহি মা ইউ‘জিবুহূ ফালইয়াদ‘উ লাহূ বিলবারাকাহ।
+      pronunciation: ইযা রাআ আহাদুকুম মিন আখীহি মা ইউ‘জিবুহূ ফালইয়াদ‘উ লাহূ বিল বারাকাহ।
       meaning: তোমাদের কেউ তার ভাইয়ের কোনো কিছু দেখে মুগ্ধ হলে সে যেন তার জন্য বরকতের দোয়া করে।
   sources:
     - { book: ibnmajah, number: 3509, grades: [{ grade: sahih, by: darussalam }] }

@@ -44,7 +44,7 @@
   title: { bn: মসজিদে প্রবেশের দোয়া, en: Entering the mosque }
   aliases: [মসজিদে ঢোকার দোয়া]
   usage:
-    bn: মসজিদে ঢোকার সময় নবী (সা.)-এর প্রতি সালাম পাঠিয়ে একবার পড়ুন।
+    bn: মসজিদে ঢোকার সময় নবীজি (সা.)-এর প্রতি সালাম পাঠিয়ে একবার পড়ুন।
     en: Once as you enter, after sending salam on the Prophet.
   parts:
     - arabic: اللَّهُمَّ افْتَحْ لِي أَبْوَابَ رَحْمَتِكَ

@@ -23,7 +23,7 @@
       pronunciation: সুবহানাকাল্লাহুম্মা ওয়া বিহামদিকা ওয়া তাবারাকাসমুকা ওয়া তা‘আলা জাদ্দুকা ওয়া লা ইলাহা গাইরুক।
       meaning: হে আল্লাহ, আমি আপনার প্রশংসার সঙ্গে আপনার পবিত্রতা ঘোষণা করছি। আপনার নাম বরকতময়, আপনার মহিমা সবার ওপরে, আর আপনি ছাড়া কোনো উপাস্য নেই।
   sources:
-    - { book: abudawud, number: 775, grades: [{ grade: sahih, by: albani }] }
+    - { book: abudawud, number: 776, grades: [{ grade: sahih, by: albani }] }
     - { book: tirmidhi, number: 243, grades: [{ grade: hasan, by: darussalam }] }
 
 - id: taawwudh
@@ -37,10 +37,12 @@
       pronunciation: আ‘ঊযু বিল্লাহি মিনাশ শাইতানির রাজীম।
       meaning: আমি বিতাড়িত শয়তান থেকে আল্লাহর আশ্রয় চাই।
   note:
-    bn: তিলাওয়াতের সময় আশ্রয় চাওয়ার নির্দেশ আছে কুরআনে (১৬:৯৮)। হুবহু এই বাক্য এসেছে রাগ দমনের হাদিসে (বুখারি ৬১১৫)। নামাজে কিরাতের আগে পড়ার একটি দীর্ঘতর পাঠ আছে আবু দাউদে (৭৭৫)।
-    en: The Quran commands seeking refuge when reciting (16:98). These exact words are in a hadith about anger (Bukhari 6115). Abu Dawud 775 has a longer form said before the recitation in prayer.
+    bn: তিলাওয়াতের সময় আশ্রয় চাওয়ার নির্দেশ আছে কুরআনে (১৬:৯৮)। উমর (রা.) নামাজে সানার পর হুবহু এই বাক্য পড়েছেন বলে বর্ণিত। নবীজি (সা.) থেকে একটি দীর্ঘতর পাঠ আছে আবু দাউদে (৭৭৫)।
+    en: The Quran commands seeking refuge when reciting (16:98). Umar is reported to have said these exact words after the sana in prayer. Abu Dawud 775 has a longer form from the Prophet.
   sources:
-    - { book: bukhari, number: 6115 }
+    - citation:
+        bn: মুসান্নাফ ইবনে আবি শাইবা ২৪৫৫, উমর (রা.)-এর আমল
+        en: Musannaf Ibn Abi Shayba 2455, the practice of Umar
     - { quran: '16:98' }
     - { book: abudawud, number: 775, grades: [{ grade: sahih, by: albani }] }
 
@@ -76,8 +78,8 @@
       pronunciation: রাব্বানা লাকাল হামদ।
       meaning: হে আমাদের রব, সব প্রশংসা আপনারই।
   note:
-    bn: হাদিসে ‘রাব্বানা ওয়া লাকাল হামদ’ (বুখারি ৭৮৯) এবং ‘আল্লাহুম্মা রাব্বানা লাকাল হামদ’ (বুখারি ৭৯৬) পাঠও আছে।
-    en: The forms "Rabbana wa lakal-hamd" (Bukhari 789) and "Allahumma Rabbana lakal-hamd" (Bukhari 796) are also reported.
+    bn: হাদিসে “রাব্বানা ওয়া লাকাল হামদ” (বুখারি ৭৮৯) এবং “আল্লাহুম্মা রাব্বানা লাকাল হামদ” (বুখারি ৭৯৬) পাঠও আছে।
+    en: The forms “Rabbana wa lakal-hamd” (Bukhari 789) and “Allahumma Rabbana lakal-hamd” (Bukhari 796) are also reported.
   sources:
     - { book: bukhari, number: 789 }
     - { book: bukhari, number: 796 }
@@ -107,8 +109,8 @@
       pronunciation: আল্লাহুম্মাগফির লী ওয়ারহামনী ওয়া ‘আফিনী ওয়াহদিনী ওয়ারযুক্বনী।
       meaning: হে আল্লাহ, আমাকে ক্ষমা করুন, আমার প্রতি দয়া করুন, আমাকে সুস্থ ও নিরাপদ রাখুন, সঠিক পথ দেখান এবং রিজিক দিন।
   note:
-    bn: রাতের নামাজে নবী (সা.) এখানে ‘রাব্বিগফির লী, রাব্বিগফির লী’ (হে আমার রব, আমাকে ক্ষমা করুন) পড়েছেন বলেও বর্ণনা আছে (আবু দাউদ ৮৭৪)।
-    en: In the night prayer the Prophet also said "Rabbighfir li, Rabbighfir li" (My Lord, forgive me) here (Abu Dawud 874).
+    bn: রাতের নামাজে নবীজি (সা.) এখানে “রাব্বিগফির লী, রাব্বিগফির লী” (হে আমার রব, আমাকে ক্ষমা করুন) পড়েছেন বলেও বর্ণনা আছে (আবু দাউদ ৮৭৪)।
+    en: In the night prayer the Prophet also said “Rabbighfir li, Rabbighfir li” (My Lord, forgive me) here (Abu Dawud 874).
   sources:
     - { book: abudawud, number: 850, grades: [{ grade: hasan, by: albani }] }
     - { book: abudawud, number: 874, grades: [{ grade: sahih, by: albani }] }
@@ -163,7 +165,7 @@
       pronunciation: আল্লাহুম্মা ইন্নী যালামতু নাফসী যুলমান কাছীরা, ওয়া লা ইয়াগফিরুয যুনূবা ইল্লা আনতা ফাগফির লী মাগফিরাতাম মিন ‘ইনদিকা ওয়ারহামনী, ইন্নাকা আনতাল গাফূরুর রাহীম।
       meaning: হে আল্লাহ, আমি নিজের ওপর অনেক জুলুম করেছি, আর আপনি ছাড়া গুনাহ মাফ করার কেউ নেই। তাই আপনার পক্ষ থেকে আমাকে ক্ষমা করে দিন এবং আমার প্রতি দয়া করুন। নিশ্চয়ই আপনিই ক্ষমাশীল, পরম দয়ালু।
   note:
-    bn: আবু বকর (রা.) নামাজে পড়ার একটি দোয়া শিখতে চাইলে নবী (সা.) তাঁকে এটি শেখান।
+    bn: আবু বকর (রা.) নামাজে পড়ার একটি দোয়া শিখতে চাইলে নবীজি (সা.) তাঁকে এটি শেখান।
     en: The Prophet taught this to Abu Bakr, who had asked for a dua to say in his prayer.
   sources:
     - { book: bukhari, number: 834 }

@@ -7,8 +7,8 @@
       pronunciation: বিসমিকাল্লাহুম্মা আমূতু ওয়া আহইয়া।
       meaning: হে আল্লাহ, আপনার নামেই আমি মরি ও বাঁচি (ঘুমাই ও জাগি)।
   note:
-    bn: পরিচিত ‘আল্লাহুম্মা বিসমিকা আমূতু ওয়া আহইয়া’ পাঠটিও সহিহ (বুখারি ৬৩১৪)।
-    en: The familiar word order "Allahumma bismika amutu wa ahya" is also sound (Bukhari 6314).
+    bn: পরিচিত “আল্লাহুম্মা বিসমিকা আমূতু ওয়া আহইয়া” পাঠটিও সহিহ (বুখারি ৬৩১৪)।
+    en: The familiar word order “Allahumma bismika amutu wa ahya” is also sound (Bukhari 6314).
   sources:
     - { book: bukhari, number: 6324 }
     - { book: bukhari, number: 6314 }
@@ -31,7 +31,7 @@
       meaning: আল্লাহ সবচেয়ে মহান।
       repeat: 34
   note:
-    bn: ফাতিমা (রা.) একজন খাদেম চাইলে নবী (সা.) তাঁকে ও আলী (রা.)-কে এই আমল শিখিয়ে বলেন, এটি খাদেমের চেয়ে উত্তম (বুখারি ৫৩৬১)। সময় ও সংখ্যা সেই হাদিসের। বাক্য তিনটি হুবহু এসেছে নামাজের পরের তাসবিহের হাদিসে (বুখারি ৮৪৩)।
+    bn: ফাতিমা (রা.) একজন খাদেম চাইলে নবীজি (সা.) তাঁকে ও আলী (রা.)-কে এই আমল শিখিয়ে বলেন, এটি খাদেমের চেয়ে উত্তম (বুখারি ৫৩৬১)। সময় ও সংখ্যা সেই হাদিসের। বাক্য তিনটি হুবহু এসেছে নামাজের পরের তাসবিহের হাদিসে (বুখারি ৮৪৩)।
     en: When Fatima asked for a servant, the Prophet taught this to her and Ali as better than a servant (Bukhari 5361). That hadith gives the occasion and the counts. The three phrases are spelled out in the hadith on tasbih after prayer (Bukhari 843).
   sources:
     - { book: bukhari, number: 843 }
@@ -74,7 +74,7 @@
   parts:
     - arabic: اللَّهُمَّ أَسْلَمْتُ وَجْهِي إِلَيْكَ، وَفَوَّضْتُ أَمْرِي إِلَيْكَ، وَأَلْجَأْتُ ظَهْرِي إِلَيْكَ، رَغْبَةً وَرَهْبَةً إِلَيْكَ، لَا مَلْجَأَ وَلَا مَنْجَا مِنْكَ إِلَّا إِلَيْكَ، اللَّهُمَّ آمَنْتُ بِكِتَابِكَ الَّذِي أَنْزَلْتَ وَبِنَبِيِّكَ الَّذِي أَرْسَلْتَ
       pronunciation: আল্লাহুম্মা আসলামতু ওয়াজহী ইলাইক, ওয়া ফাওওয়াদতু আমরী ইলাইক, ওয়া আলজা’তু যাহরী ইলাইক, রাগবাতাওঁ ওয়া রাহবাতান ইলাইক, লা মালজাআ ওয়া লা মানজা মিনকা ইল্লা ইলাইক, আল্লাহুম্মা আমানতু বিকিতাবিকাল্লাযী আনযালতা ওয়া বিনাবিইয়িকাল্লাযী আরসালত।
-      meaning: হে আল্লাহ, আপনার প্রতি আশা ও ভয় নিয়ে আমি নিজেকে আপনার কাছে সঁপে দিলাম, আমার সব বিষয় আপনার ওপর ছেড়ে দিলাম, আপনাকেই আমার অবলম্বন করলাম। আপনার কাছে ছাড়া আপনার থেকে আশ্রয় বা মুক্তির কোনো জায়গা নেই। হে আল্লাহ, আপনার নাজিল করা কিতাব ও আপনার পাঠানো নবীর প্রতি আমি ঈমান এনেছি।
+      meaning: হে আল্লাহ, আপনার প্রতি আশা ও ভয় নিয়ে আমি নিজেকে আপনার কাছে সঁপে দিলাম, আমার সব বিষয় আপনার ওপর ছেড়ে দিলাম, আপনাকেই আমার অবলম্বন করলাম। আপনার পাকড়াও থেকে আশ্রয় বা মুক্তি পেতে হলে আপনার কাছে ছাড়া যাওয়ার জায়গা নেই। হে আল্লাহ, আপনার নাজিল করা কিতাব ও আপনার পাঠানো নবীর প্রতি আমি ঈমান এনেছি।
   note:
     bn: যে এটি পড়ে সেই রাতে মারা যায়, তার মৃত্যু হয় ফিতরাত অর্থাৎ ইসলামের ওপর।
     en: Whoever says it and dies that night dies upon the fitra, the natural faith.
@@ -89,7 +89,7 @@
       pronunciation: লা ইলাহা ইল্লাল্লাহুল ওয়াহিদুল ক্বাহহার, রাব্বুস সামাওয়াতি ওয়াল আরদি ওয়া মা বাইনাহুমাল ‘আযীযুল গাফফার।
       meaning: আল্লাহ ছাড়া কোনো উপাস্য নেই। তিনি এক, সবার ওপর প্রবল। তিনি আসমানসমূহ, জমিন ও এ দুয়ের মাঝের সবকিছুর রব, পরাক্রমশালী, পরম ক্ষমাশীল।
   sources:
-    - citation: { bn: 'মুসতাদরাকে হাকিম, ১/৫৪০', en: 'al-Hakim, al-Mustadrak, 1/540' }
+    - citation: { bn: মুসতাদরাকে হাকিম ১৯৮০, en: 'al-Hakim, al-Mustadrak 1980' }
       grades: [{ grade: sahih, by: hakim }, { grade: sahih, by: albani }]
 
 - id: fright-at-night
@@ -101,7 +101,9 @@
       pronunciation: আ‘ঊযু বিকালিমাতিল্লাহিত তাম্মাতি মিন গাদাবিহী ওয়া ‘ইক্বাবিহী ওয়া শাররি ‘ইবাদিহ, ওয়া মিন হামাযাতিশ শায়াতীনি ওয়া আইঁ ইয়াহদুরূন।
       meaning: আমি আল্লাহর পরিপূর্ণ বাণীর আশ্রয় নিচ্ছি তাঁর ক্রোধ ও শাস্তি থেকে, তাঁর বান্দাদের অনিষ্ট থেকে, শয়তানদের কুমন্ত্রণা থেকে এবং আমার কাছে তাদের হাজির হওয়া থেকে।
   sources:
-    - { book: tirmidhi, number: 3528, grades: [{ grade: hasan-gharib, by: tirmidhi }] }
+    - book: tirmidhi
+      number: 3528
+      grades: [{ grade: hasan, by: albani }, { grade: weak, by: zubair-ali-zai }]
 
 - id: bad-dream
   title: { bn: খারাপ স্বপ্ন দেখলে পড়ার দোয়া, en: After a bad dream }
@@ -115,8 +117,8 @@
       meaning: আমি বিতাড়িত শয়তান থেকে আল্লাহর আশ্রয় চাই।
       repeat: 3
   note:
-    bn: হাদিসে শয়তান ও স্বপ্নের অনিষ্ট থেকে আল্লাহর আশ্রয় চাইতে বলা হয়েছে, বাক্য বেঁধে দেওয়া হয়নি। এমন করলে সেই স্বপ্ন ক্ষতি করে না। আর ভালো স্বপ্ন আল্লাহর পক্ষ থেকে আসে, তা শুধু প্রিয়জনকে বলুন।
-    en: The hadith say to seek Allah's refuge from Satan and from the dream's evil, without fixing the words. The dream then does no harm. A good dream is from Allah; tell it only to those you love.
+    bn: হাদিসে বিতাড়িত শয়তান থেকে তিনবার আল্লাহর আশ্রয় চাইতে বলা হয়েছে, বাক্য বেঁধে দেওয়া হয়নি। আশ্রয় চাওয়ার পরিচিত বাক্যটিই এখানে দেওয়া হলো। স্বপ্নের অনিষ্ট থেকেও আশ্রয় চান; তাহলে সেই স্বপ্ন ক্ষতি করে না। আর ভালো স্বপ্ন আল্লাহর পক্ষ থেকে আসে, তা শুধু প্রিয়জনকে বলুন।
+    en: The hadith says to seek Allah’s refuge from Satan the outcast three times, without fixing the words; this is the usual way of saying so. Seek refuge from the dream’s evil too, and it does no harm. A good dream is from Allah; tell it only to those you love.
   sources:
     - { book: ibnmajah, number: 3909, grades: [{ grade: sahih, by: darussalam }] }
     - { book: muslim, number: 2262 }

@@ -36,7 +36,7 @@
   parts:
     - arabic: أَعُوذُ بِاللَّهِ مِنَ الشَّيْطَانِ الرَّجِيمِ
       pronunciation: আ‘ঊযু বিল্লাহি মিনাশ শাইতানির রাজীম।
-      meaning: বিতাড়িত শয়তান থেকে আমি আল্লাহর আশ্রয় চাই।
+      meaning: আমি বিতাড়িত শয়তান থেকে আল্লাহর আশ্রয় চাই।
   sources:
     - { book: bukhari, number: 6115 }
 
@@ -48,10 +48,14 @@
   parts:
     - arabic: الْحَمْدُ لِلَّهِ الَّذِي عَافَانِي مِمَّا ابْتَلَاكَ بِهِ، وَفَضَّلَنِي عَلَى كَثِيرٍ مِمَّنْ خَلَقَ تَفْضِيلًا
       pronunciation: আলহামদু লিল্লাহিল্লাযী ‘আফানী মিম্মাবতালাকা বিহ, ওয়া ফাদ্দালানী ‘আলা কাছীরিম মিম্মান খালাক্বা তাফদীলা।
-      meaning: সব প্রশংসা আল্লাহর, যিনি আপনাকে যে পরীক্ষায় ফেলেছেন তা থেকে আমাকে নিরাপদ রেখেছেন, আর তাঁর অনেক সৃষ্টির চেয়ে আমাকে বেশি অনুগ্রহ করেছেন।
+      meaning: সব প্রশংসা আল্লাহর, যিনি তোমাকে দেওয়া এই পরীক্ষা থেকে আমাকে নিরাপদ রেখেছেন, আর তাঁর অনেক সৃষ্টির চেয়ে আমাকে বেশি অনুগ্রহ করেছেন।
   sources:
-    - { book: tirmidhi, number: 3432, grades: [{ grade: hasan-gharib, by: tirmidhi }] }
-    - { book: ibnmajah, number: 3892, grades: [{ grade: weak, by: darussalam }] }
+    - book: tirmidhi
+      number: 3432
+      grades: [{ grade: sahih, by: albani }, { grade: weak, by: zubair-ali-zai }]
+    - book: ibnmajah
+      number: 3892
+      grades: [{ grade: hasan, by: albani }, { grade: weak, by: darussalam }]
 
 - id: during-gathering
   title: { bn: মজলিসে বসে পড়ার দোয়া, en: During a gathering }
@@ -89,10 +93,12 @@
   parts:
     - arabic: وَلَكَ
       pronunciation: ওয়া লাক।
-      meaning: আপনাকেও ক্ষমা করুন।
+      meaning: (আল্লাহ) আপনাকেও (ক্ষমা করুন)।
+  note:
+    bn: আবদুল্লাহ ইবনে সারজিস (রা.) নবীজি (সা.)-এর জন্য মাগফিরাতের দোয়া করলে তিনি এই জবাব দেন।
+    en: The Prophet gave this reply when Abdullah ibn Sarjis prayed for his forgiveness.
   sources:
-    - citation: { bn: শামায়েলে তিরমিজি ২৩, en: 'Tirmidhi, ash-Shamail 23' }
-    - { book: muslim, number: 2346 }
+    - citation: { bn: শামায়েলে তিরমিজি ২৩, en: 'Tirmidhi, al-Shamail 23' }
 
 - id: thanking
   title: { bn: কেউ উপকার করলে দোয়া, en: Thanking someone for a favour }
@@ -145,6 +151,7 @@
 
 - id: reply-to-blessing
   title: { bn: কেউ বরকতের দোয়া করলে জবাব, en: Reply to “may Allah bless you” }
+  kind: customary
   usage:
     bn: কেউ “বারাকাল্লাহু ফীক” (আল্লাহ আপনাকে বরকত দিন) বললে জবাবে বলুন।
     en: In reply to “barakallahu fik” (may Allah bless you).
@@ -157,7 +164,9 @@
     en: This is taken from Aisha’s practice. She was answering people who were absent, so the report itself has “wa fihim” (and them).
   sources:
     - citation: { bn: 'হিসনুল মুসলিম, অধ্যায় ৯৩', en: 'Hisn al-Muslim, chapter 93' }
-    - citation: { bn: 'নাসায়ি, আস-সুনানুল কুবরা ১০০৬২', en: 'Nasa’i, as-Sunan al-Kubra 10062' }
+    - citation:
+        bn: নববি, আল-আজকার, ইবনুস সুন্নি থেকে আয়েশা (রা.)-এর বর্ণনা
+        en: al-Nawawi, al-Adhkar, quoting Aisha’s report from Ibn al-Sunni
 
 - id: good-or-bad-news
   title: { bn: ভালো বা মন্দ খবর পেলে দোয়া, en: Good or bad news }
@@ -175,11 +184,15 @@
       meaning: সব অবস্থাতেই প্রশংসা আল্লাহর।
       label: { bn: মন্দ খবরে, en: For bad news }
   note:
-    bn: 'হাদিসটির মান নিয়ে মতভেদ আছে: হাকিম সহিহ বলেছেন, দারুসসালামের সংস্করণে দুর্বল বলা হয়েছে।'
-    en: 'Graders differ: al-Hakim calls it sahih, and the Darussalam edition weak.'
+    bn: 'হাদিসটির মান নিয়ে মতভেদ আছে: হাকিম সহিহ ও আলবানি হাসান বলেছেন, দারুসসালামের সংস্করণে দুর্বল বলা হয়েছে।'
+    en: 'Graders differ: al-Hakim calls it sahih, al-Albani hasan, and the Darussalam edition weak.'
   sources:
-    - { book: ibnmajah, number: 3803, grades: [{ grade: weak, by: darussalam }] }
-    - citation: { bn: মুসতাদরাকে হাকিম ১/৪৯৯, en: 'al-Hakim, al-Mustadrak 1/499' }
+    - book: ibnmajah
+      number: 3803
+      grades: [{ grade: hasan, by: albani }, { grade: weak, by: darussalam }]
+    - citation:
+        bn: মুসতাদরাকে হাকিম ১৮৪০
+        en: al-Hakim, al-Mustadrak 1840
       grades: [{ grade: sahih, by: hakim }]
 
 - id: giving-salam
@@ -233,7 +246,7 @@
   parts:
     - arabic: أَحْسِبُ فُلَانًا وَاللَّهُ حَسِيبُهُ، وَلَا أُزَكِّي عَلَى اللَّهِ أَحَدًا، أَحْسِبُهُ كَذَا وَكَذَا
       pronunciation: আহসিবু ফুলানাওঁ ওয়াল্লাহু হাসীবুহ, ওয়া লা উযাক্কী ‘আলাল্লাহি আহাদা, আহসিবুহূ কাযা ওয়া কাযা।
-      meaning: অমুক সম্পর্কে এটা আমার ধারণা; তার আসল হিসাব আল্লাহই জানেন। আল্লাহর ওপর দিয়ে আমি কাউকে নির্দোষ ঘোষণা করি না। আমি তাকে এমন এমন মনে করি।
+      meaning: অমুক সম্পর্কে এটা আমার ধারণা; তার আসল হিসাব আল্লাহই জানেন। আল্লাহর কাছে কেউ নির্দোষ, এমন দাবি আমি করি না। আমি তাকে এমন এমন মনে করি।
   sources:
     - { book: bukhari, number: 2662 }
     - { book: muslim, number: 3000 }
@@ -261,7 +274,7 @@
       label: { bn: অবাক হলে, en: When amazed }
     - arabic: اللَّهُ أَكْبَرُ
       pronunciation: আল্লাহু আকবার।
-      meaning: আল্লাহ সবচেয়ে বড়।
+      meaning: আল্লাহ সবচেয়ে মহান।
       label: { bn: আনন্দিত হলে, en: When delighted }
   sources:
     - { book: bukhari, number: 6218 }

@@ -18,7 +18,7 @@
       pronunciation: আলহামদু লিল্লাহিল্লাযী কাসানী হাযাছ ছাওবা ওয়া রাযাক্বানীহি মিন গাইরি হাওলিম মিন্নী ওয়া লা ক্বুওওয়াহ।
       meaning: সব প্রশংসা আল্লাহর, যিনি আমাকে এই কাপড় পরালেন এবং আমার নিজের কোনো সামর্থ্য ও শক্তি ছাড়াই এটি আমাকে দান করলেন।
   note:
-    bn: হাদিসে আছে, যে এটি পড়ে তার আগের গুনাহ মাফ করা হয়। বর্ণনার ‘পরের গুনাহও’ অংশটুকু আলবানি হাসান বলেননি।
+    bn: হাদিসে আছে, যে এটি পড়ে তার আগের গুনাহ মাফ করা হয়। বর্ণনার “পরের গুনাহও” অংশটুকু আলবানি হাসান বলেননি।
     en: The hadith promises forgiveness of past sins. Al-Albani's grade excludes its added words about future sins.
   sources:
     - { book: abudawud, number: 4023, grades: [{ grade: hasan, by: albani }] }
@@ -56,9 +56,10 @@
       pronunciation: বিসমিল্লাহ।
       meaning: আল্লাহর নামে।
   note:
-    bn: বর্ণনায় আছে, এতে জিনের চোখ থেকে মানুষের সতর আড়াল হয়। সুয়ুতি বর্ণনাটিকে হাসান বলেছেন। হাইসামি জানান, এর একটি সনদের একজন বর্ণনাকারীকে ইমাম বুখারি দুর্বল বলেছেন।
-    en: The report says that this screens one's nakedness from the jinn. Al-Suyuti marked it hasan. Al-Haythami notes that al-Bukhari held a narrator in one of its chains to be weak.
+    bn: আনাস (রা.)-এর বর্ণিত হাদিসে আছে, এতে জিনের চোখ থেকে মানুষের সতর আড়াল হয়।
+    en: The hadith, from Anas, says that this screens one’s nakedness from the jinn.
   sources:
     - citation:
-        bn: তাবারানি, আল-মুজামুল আওসাত, আনাস (রা.)-এর বর্ণনা
-        en: al-Tabarani, al-Mu'jam al-Awsat, from Anas
+        bn: তাবারানি, আল-মুজামুল আওসাত ২৫০৪
+        en: al-Tabarani, al-Mu'jam al-Awsat 2504
+      grades: [{ grade: sahih, by: albani }]

@@ -43,6 +43,9 @@
     - arabic: اللَّهُمَّ صَيِّبًا نَافِعًا
       pronunciation: আল্লাহুম্মা সাইয়িবান নাফি‘আ।
       meaning: হে আল্লাহ, এই বর্ষণকে উপকারী করুন।
+  note:
+    bn: বুখারির কোনো কোনো পাঠে শুরুর “আল্লাহুম্মা” শব্দটি নেই।
+    en: Some texts of Bukhari lack the opening “Allahumma”.
   sources:
     - { book: adab-mufrad, number: 686 }
     - { book: bukhari, number: 1032 }

@@ -16,11 +16,14 @@
     en: This dua is reported from the Companions. Ibn Mas'ud taught it for the qunut, and Umar and Ali said similar words in the qunut of Fajr. The reports differ by a few words. This is the form taught in Bangladesh, which combines them.
   sources:
     - citation:
-        bn: মুসান্নাফ ইবনে আবি শাইবা, নামাজ অধ্যায়, ইবনে মাসউদ (রা.) ও আলী (রা.)-এর কুনুত
-        en: Musannaf Ibn Abi Shayba, Book of Prayer, the qunut of Ibn Mas'ud and of Ali
+        bn: মুসান্নাফ ইবনে আবি শাইবা ৬৮৯৩ (ইবনে মাসউদ), ৭০২৭ ও ৭০৩১ (উমর), ৭০২৯ (আলী)
+        en: Musannaf Ibn Abi Shayba 6893 (Ibn Mas'ud), 7027 and 7031 (Umar), 7029 (Ali)
     - citation:
-        bn: বায়হাকি, আস-সুনানুল কুবরা, ২/২১০-২১১, উমর (রা.)-এর কুনুত
-        en: al-Bayhaqi, al-Sunan al-Kubra, 2/210-211, the qunut of Umar
+        bn: তাহাবি, শারহু মাআনিল আসার ১৪৭৫, উমর (রা.)-এর কুনুত
+        en: al-Tahawi, Sharh Ma'ani al-Athar 1475, the qunut of Umar
+    - citation:
+        bn: বায়হাকি, আস-সুনানুল কুবরা ২/২১০-২১১, উমর (রা.)-এর কুনুত
+        en: al-Bayhaqi, al-Sunan al-Kubra 2/210-211, the qunut of Umar
       grades: [{ grade: sahih, by: albani }]
 
 - id: qunut-hasan
@@ -32,7 +35,7 @@
       pronunciation: আল্লাহুম্মাহদিনী ফীমান হাদাইত, ওয়া ‘আফিনী ফীমান ‘আফাইত, ওয়া তাওয়াল্লানী ফীমান তাওয়াল্লাইত, ওয়া বারিক লী ফীমা আ‘তাইত, ওয়া ক্বিনী শাররা মা ক্বাদাইত, ইন্নাকা তাক্বদী ওয়া লা ইউক্বদা ‘আলাইক, ওয়া ইন্নাহূ লা ইয়াযিল্লু মাওঁ ওয়ালাইত, ওয়া লা ইয়া‘ইযযু মান ‘আদাইত, তাবারাকতা রাব্বানা ওয়া তা‘আলাইত।
       meaning: হে আল্লাহ, যাদের আপনি পথ দেখিয়েছেন, তাদের সঙ্গে আমাকেও পথ দেখান। যাদের নিরাপদ রেখেছেন, তাদের সঙ্গে আমাকেও নিরাপদ রাখুন। যাদের অভিভাবক হয়েছেন, তাদের সঙ্গে আমারও অভিভাবক হোন। আমাকে যা দিয়েছেন তাতে বরকত দিন, আর যা ফয়সালা করেছেন তার অনিষ্ট থেকে আমাকে বাঁচান। ফয়সালা আপনিই করেন, আপনার ওপর কারও ফয়সালা চলে না। আপনি যার বন্ধু সে অপমানিত হয় না, আপনি যার শত্রু সে সম্মান পায় না। হে আমাদের রব, আপনি বরকতময়, সবার ঊর্ধ্বে।
   note:
-    bn: নবী (সা.) তাঁর নাতি হাসান (রা.)-কে বিতরে পড়ার জন্য এটি শিখিয়েছেন।
+    bn: নবীজি (সা.) তাঁর নাতি হাসান (রা.)-কে বিতরে পড়ার জন্য এটি শিখিয়েছেন।
     en: The Prophet taught this to his grandson al-Hasan to say in witr.
   sources:
     - { book: abudawud, number: 1425, grades: [{ grade: sahih, by: albani }] }

@@ -1,0 +1,121 @@
+import type { Para } from '@/lib/domain/quran/para';
+import { parseQuranQuery, type SurahTerm } from '@/lib/domain/quran/query';
+import type { Revelation, Surah } from '@/lib/domain/quran/surah';
+import type { Verse, VerseRange } from '@/lib/domain/quran/verse';
+import { listWordVariants } from '@/lib/domain/quran/word-variants';
+import { toPhoneticKey } from '@/lib/domain/search/phonetic';
+import {
+  MAX_SURAH_RESULTS,
+  MAX_VERSE_RESULTS,
+  type QuranRepository,
+  type QuranSearchResult,
+} from '@/lib/ports/quran-repository';
+
+import type { ReadonlySqlDatabase } from './sql-database';
+
+interface SurahRow {
+  number: number;
+  name_bn: string;
+  name_en: string;
+  name_ar: string;
+  meaning_bn: string;
+  meaning_en: string;
+  verse_count: number;
+  revelation: Revelation;
+}
+
+interface ParaRow {
+  number: number;
+  first_surah: number;
+  first_verse: number;
+  last_surah: number;
+  last_verse: number;
+}
+
+const SELECT_VERSES = 'SELECT surah, verse, arabic, bangla, sajda FROM verses';
+
+/** A shorter phonetic key is a prefix of too many unrelated names, so it must match a whole name. */
+const MIN_PHONETIC_PREFIX_LENGTH = 4;
+
+function toSurah(row: SurahRow): Surah {
+  return {
+    number: row.number,
+    name: { bn: row.name_bn, en: row.name_en },
+    arabicName: row.name_ar,
+    meaning: { bn: row.meaning_bn, en: row.meaning_en },
+    verseCount: row.verse_count,
+    revelation: row.revelation,
+  };
+}
+
+function toPara(row: ParaRow): Para {
+  return {
+    number: row.number,
+    first: { surah: row.first_surah, verse: row.first_verse },
+    last: { surah: row.last_surah, verse: row.last_verse },
+  };
+}
+
+function toSearchResult(surahs: Surah[], verses: Verse[]): QuranSearchResult {
+  return { surahs, verses: verses.slice(0, MAX_VERSE_RESULTS), hasMoreVerses: verses.length > MAX_VERSE_RESULTS };
+}
+
+export function createQuranRepository(database: ReadonlySqlDatabase): QuranRepository {
+  async function listSurahs(): Promise<Surah[]> {
+    const rows = await database.getAllAsync<SurahRow>('SELECT * FROM surahs ORDER BY number', []);
+    return rows.map(toSurah);
+  }
+
+  async function listParas(): Promise<Para[]> {
+    const rows = await database.getAllAsync<ParaRow>('SELECT * FROM paras ORDER BY number', []);
+    return rows.map(toPara);
+  }
+
+  function getVerses({ surah, firstVerse, lastVerse }: VerseRange): Promise<Verse[]> {
+    const sql = `${SELECT_VERSES} WHERE surah = ? AND verse BETWEEN ? AND ? ORDER BY verse`;
+    return database.getAllAsync<Verse>(sql, [surah, firstVerse, lastVerse]);
+  }
+
+  /** Shortest name first, which puts an exact match before prefix matches. */
+  function matchSurahNames(column: 'folded' | 'phonetic', pattern: string): Promise<SurahRow[]> {
+    return database.getAllAsync<SurahRow>(
+      `SELECT surahs.* FROM surah_names JOIN surahs ON number = surah
+       WHERE ${column} LIKE ? GROUP BY number ORDER BY min(length(${column})), number LIMIT ?`,
+      [pattern, MAX_SURAH_RESULTS],
+    );
+  }
+
+  async function findSurahRows(term: SurahTerm): Promise<SurahRow[]> {
+    if (typeof term === 'number') return database.getAllAsync('SELECT * FROM surahs WHERE number = ?', [term]);
+    if (term === '') return [];
+
+    const rows = await matchSurahNames('folded', `${term}%`);
+    if (rows.length > 0) return rows;
+    const key = toPhoneticKey(term);
+    return key === '' ? [] : matchSurahNames('phonetic', key.length < MIN_PHONETIC_PREFIX_LENGTH ? key : `${key}%`);
+  }
+
+  function findVersesByWords(words: string[]): Promise<Verse[]> {
+    const variantGroups = words.map(listWordVariants);
+    const conditions = variantGroups.map(
+      (variants) => `(${variants.map(() => 'instr(search_words, ?)').join(' OR ')})`,
+    );
+    const wordPrefixes = variantGroups.flat().map((variant) => ` ${variant}`);
+    const sql = `${SELECT_VERSES} WHERE ${conditions.join(' AND ')} ORDER BY surah, verse LIMIT ?`;
+    return database.getAllAsync<Verse>(sql, [...wordPrefixes, MAX_VERSE_RESULTS + 1]);
+  }
+
+  async function search(text: string): Promise<QuranSearchResult> {
+    const query = parseQuranQuery(text);
+    if (!query) return toSearchResult([], []);
+
+    const surahs = (await findSurahRows(query.surah)).map(toSurah);
+    if (query.kind === 'text') return toSearchResult(surahs, await findVersesByWords(query.words));
+    if (surahs.length === 0) return toSearchResult([], []);
+
+    const { firstVerse, lastVerse } = query;
+    return toSearchResult([], await getVerses({ surah: surahs[0].number, firstVerse, lastVerse }));
+  }
+
+  return { listSurahs, listParas, getVerses, search };
+}

@@ -49,3 +49,6 @@ sources:
         en: 'Radd al-Muhtar, Book of the Forbidden and Permitted, on dress',
       }
   - citation: { bn: মুসান্নাফে ইবনে আবি শাইবা ২৩৪৬৪ ও ২৩৪৬৭, en: 'Ibn Abi Shayba, al-Musannaf 23464 and 23467' }
+  - citation:
+      bn: বিশ্ব স্বাস্থ্য সংস্থা, শিশুর অসুস্থতার সমন্বিত ব্যবস্থাপনা (আইএমসিআই), বিপদচিহ্ন
+      en: World Health Organization, Integrated Management of Childhood Illness, danger signs

@@ -15,6 +15,7 @@ body:
                 - { book: bukhari, number: 5376 }
           - dua: before-eating
           - paragraph: শুরুতে ভুলে গেলে খাওয়ার মাঝে মনে পড়ামাত্র আল্লাহর নাম নিন (আবু দাউদ ৩৭৬৭)।
+          - link: { dua: forgot-bismillah }
       - heading: খাওয়ার সময়
         blocks:
           - bullets:

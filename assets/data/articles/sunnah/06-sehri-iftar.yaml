@@ -44,7 +44,7 @@ body:
       - heading: অন্যকে ইফতার করানো
         blocks:
           - narration:
-              text: যে কোনো রোজাদারকে ইফতার করায়, সে তার সমান সওয়াব পায়। এতে রোজাদারের সওয়াব একটুও কমে না।
+              text: যে ব্যক্তি কোনো রোজাদারকে ইফতার করায়, সে তার সমান সওয়াব পায়। এতে রোজাদারের সওয়াব একটুও কমে না।
               sources:
                 - { book: tirmidhi, number: 807, grades: [{ grade: sahih, by: albani }] }
           - link: { dua: iftar-host }

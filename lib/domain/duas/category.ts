@@ -7,6 +7,7 @@ export type DuaCategoryId = (typeof DUA_CATEGORY_IDS)[number];
 
 export interface DuaCategorySummary {
   id: DuaCategoryId;
+  /** Distinct duas. */
   duaCount: number;
 }
 
@@ -16,7 +17,7 @@ export interface DuaGroup {
   duas: DuaSummary[];
 }
 
-/** A dua appears at most once in a category. */
+/** A dua may appear in several groups of a category, but only once in each group. */
 export interface DuaCategory extends DuaCategorySummary {
   note: LocalizedText | null;
   groups: DuaGroup[];

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { DUA_CATEGORY_IDS, type DuaCategory, type DuaCategoryId } from '@/lib/domain/duas/category';
+import { DUA_CATEGORY_IDS, type DuaCategory, type DuaCategoryId, type DuaGroup } from '@/lib/domain/duas/category';
 import type { Dua } from '@/lib/domain/duas/dua';
 
 import { createParserSchema } from '../../parser-schema';
@@ -38,19 +38,24 @@ function orderCategoryFiles(files: YamlFile[]): YamlFile[] {
 }
 
 function listCategoryErrors({ id, groups, duaCount }: DuaCategory): string[] {
-  const duplicates = [...findDuplicates(groups), ...findDuplicates(groups.flatMap((group) => group.duas))];
-  const errors = duplicates.map((duplicate) => `"${duplicate.id}" is a duplicate`);
   const exactCount = EXACT_COUNTS[id];
   const minCount = MIN_COUNTS[id];
+  const groupLists = groups.map((group) => group.duas);
+  // A category with an exact count may not repeat a dua even in different groups.
+  const uniqueLists = exactCount ? [groupLists.flat()] : groupLists;
+  const duplicates = [...findDuplicates(groups), ...uniqueLists.flatMap(findDuplicates)];
+  const errors = duplicates.map((duplicate) => `"${duplicate.id}" is a duplicate`);
   if (exactCount && duaCount !== exactCount) errors.push(`expected exactly ${exactCount} duas, found ${duaCount}`);
   if (minCount && duaCount < minCount) errors.push(`expected at least ${minCount} duas, found ${duaCount}`);
   return errors.map((error) => `${getCategoryPath(id)}: groups: ${error}`);
 }
 
+export function listDuaIds(groups: DuaGroup[]): string[] {
+  return groups.flatMap((group) => group.duas.map((dua) => dua.id));
+}
+
 export function listCategoryIds(duaId: string, categories: DuaCategory[]): DuaCategoryId[] {
-  return categories
-    .filter(({ groups }) => groups.some((group) => group.duas.some((dua) => dua.id === duaId)))
-    .map((category) => category.id);
+  return categories.filter(({ groups }) => listDuaIds(groups).includes(duaId)).map((category) => category.id);
 }
 
 export function parseCategories(files: YamlFile[], entries: DuaEntry[]): DuaCategory[] {
@@ -58,7 +63,7 @@ export function parseCategories(files: YamlFile[], entries: DuaEntry[]): DuaCate
     (category, index) => ({
       ...category,
       id: DUA_CATEGORY_IDS[index],
-      duaCount: category.groups.flatMap((group) => group.duas).length,
+      duaCount: new Set(listDuaIds(category.groups)).size,
     }),
   );
   const unlistedEntries = entries.filter(({ id }) => listCategoryIds(id, categories).length === 0);

@@ -5,7 +5,7 @@ import type { CategorizedDua } from '@/lib/ports/dua-repository';
 
 import { writeDocumentTable, writeSearchEntries, type SearchTexts } from '../content/document-table';
 import { readYamlFiles } from '../content/yaml-files';
-import { CATEGORY_DIRECTORY, listCategoryIds, parseCategories } from './categories';
+import { CATEGORY_DIRECTORY, listCategoryIds, listDuaIds, parseCategories } from './categories';
 import { parseDuaEntries, type DuaEntry } from './entries';
 import { toDuaSummary } from './summary';
 
@@ -36,7 +36,7 @@ export function writeDuaTables(database: Database): void {
   writeDocumentTable(database, 'duas', duas, toDuaSummary);
 
   // Search breaks ties by insertion order, and the categories list the everyday duas first.
-  const listedIds = categories.flatMap(({ groups }) => groups.flatMap((group) => group.duas.map(({ id }) => id)));
+  const listedIds = categories.flatMap(({ groups }) => listDuaIds(groups));
   const orderedEntries = entries.toSorted(
     (first, second) => listedIds.indexOf(first.id) - listedIds.indexOf(second.id),
   );

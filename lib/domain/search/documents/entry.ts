@@ -5,7 +5,7 @@ import { removeStopWords } from './stop-words';
 
 export type SearchField = 'title' | 'alias' | 'summary' | 'recitation' | 'body';
 
-/** One text of a document in its search forms. In `words`, `stems` and `sounds`, a space surrounds every item. */
+/** One text of a document in its search forms. In each form, a space precedes and follows every item. */
 export interface SearchEntry {
   documentId: string;
   field: SearchField;
@@ -14,16 +14,20 @@ export interface SearchEntry {
   stems: string;
   /** The phonetic keys of `stems`. */
   sounds: string;
-  /** The output of `joinSounds`. Empty for prose. */
+  /** The output of `joinSounds` from each word onward. Empty for prose. */
   joinedSounds: string;
   keywordCount: number;
 }
 
-/** A phonetic key that ignores word boundaries, which writers of transliterated Arabic do not agree on. */
-export function joinSounds(text: string): string {
-  return toPhoneticKey(text)
+const JOINED_WORD_COUNT = 6;
+const JOINED_SOUNDS_LENGTH = 10;
+
+/** A phonetic key of the start of `words` that ignores word boundaries, which vary in transliterated Arabic. */
+export function joinSounds(words: string[]): string {
+  return toPhoneticKey(words.slice(0, JOINED_WORD_COUNT).join(' '))
     .replace(/[ ah]/g, '') // `toPhoneticKey` keeps or drops a and h by their position in the word.
-    .replace(/(.)\1+/g, '$1');
+    .replace(/(.)\1+/g, '$1')
+    .slice(0, JOINED_SOUNDS_LENGTH);
 }
 
 function joinDistinct(items: string[]): string {
@@ -40,7 +44,7 @@ export function createSearchEntry(documentId: string, field: SearchField, text: 
     words: ` ${words.join(' ')} `,
     stems: joinDistinct(stems),
     sounds: joinDistinct(stems.map(toPhoneticKey)),
-    joinedSounds: isProse ? '' : joinSounds(text),
+    joinedSounds: isProse ? '' : joinDistinct(words.map((_, index) => joinSounds(words.slice(index)))),
     keywordCount: removeStopWords(words).length,
   };
 }

@@ -1,74 +1,102 @@
+import { foldText } from '../fold';
 import type { SearchEntry, SearchField } from './entry';
-import { parseDocumentQuery, type DocumentQuery, type Pattern } from './query';
+import { getMatchQuality, listPhrasePatterns, listWordPatterns, type Pattern } from './patterns';
+import { removeStopWords } from './stop-words';
 
-export const MAX_DOCUMENT_RESULTS = 50;
+const MAX_RESULTS = 50;
 
+/** Bounds the work that a pasted paragraph causes. */
+const MAX_QUERY_WORDS = 12;
+
+/** A result must match this fraction of the query's keywords, by weight. */
+const MIN_MATCHED_WEIGHT = 0.4;
+
+/** A result must score above this fraction of the best score. */
+const MIN_RELATIVE_SCORE = 0.12;
+
+const PHRASE_BONUS = 0.25;
 const FIELD_WEIGHTS: Record<SearchField, number> = {
   title: 1,
   alias: 0.95,
-  summary: 0.45,
-  recitation: 0.4,
+  summary: 0.5,
+  recitation: 0.45,
   body: 0.25,
 };
 
-/** Results that score below this fraction of the best score are dropped. */
-const MIN_RELATIVE_SCORE = 0.12;
-
 interface EntryMatch {
   entry: SearchEntry;
-  /** One for each term of the query, 0 where it does not match. */
-  termQualities: number[];
+  /** One for each keyword of the query, 0 where it does not match. */
+  keywordQualities: number[];
   phraseQuality: number;
 }
 
-function sumValues(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
+interface DocumentMatch {
+  id: string;
+  entryMatches: EntryMatch[];
+  /** For each keyword, its best field-weighted quality in any entry. */
+  keywordScores: number[];
 }
 
-function getBestQuality(patterns: Pattern[], entry: SearchEntry): number {
-  return patterns.reduce(
-    (best, { form, substring, quality }) => (quality > best && entry[form].includes(substring) ? quality : best),
-    0,
-  );
+function getWeightedMean(values: number[], weights: number[]): number {
+  const totalWeight = weights.reduce((total, weight) => total + weight, 0);
+  return values.reduce((total, value, index) => total + value * weights[index], 0) / totalWeight;
 }
 
-function matchDocuments({ terms, phrase }: DocumentQuery, entries: SearchEntry[]): Map<string, EntryMatch[]> {
-  const matchesById = new Map<string, EntryMatch[]>();
+function matchDocuments(keywordPatterns: Pattern[][], phrasePatterns: Pattern[], entries: SearchEntry[]) {
+  const documentsById = new Map<string, DocumentMatch>();
   for (const entry of entries) {
-    const phraseQuality = getBestQuality(phrase, entry);
-    const termQualities = terms.map((patterns) => Math.max(phraseQuality, getBestQuality(patterns, entry)));
-    if (sumValues(termQualities) === 0) continue;
-    const matches = matchesById.get(entry.documentId) ?? [];
-    matchesById.set(entry.documentId, [...matches, { entry, termQualities, phraseQuality }]);
+    const phraseQuality = getMatchQuality(phrasePatterns, entry);
+    const keywordQualities = keywordPatterns.map((patterns) =>
+      Math.max(phraseQuality, getMatchQuality(patterns, entry)),
+    );
+    if (keywordQualities.every((quality) => quality === 0)) continue;
+
+    const id = entry.documentId;
+    const document = documentsById.get(id) ?? { id, entryMatches: [], keywordScores: keywordPatterns.map(() => 0) };
+    document.entryMatches.push({ entry, keywordQualities, phraseQuality });
+    document.keywordScores = document.keywordScores.map((score, index) =>
+      Math.max(score, FIELD_WEIGHTS[entry.field] * keywordQualities[index]),
+    );
+    documentsById.set(id, document);
   }
-  return matchesById;
+  return [...documentsById.values()];
 }
 
-/** Highest for an entry that has all the terms, in order, and no other keyword. */
-function scoreEntry({ entry, termQualities, phraseQuality }: EntryMatch): number {
-  const queryCoverage = sumValues(termQualities) / termQualities.length;
-  const entryCoverage = Math.min(1, termQualities.filter(Boolean).length / entry.keywordCount);
-  return FIELD_WEIGHTS[entry.field] * (queryCoverage * entryCoverage + phraseQuality / 4);
+/** The inverse document frequency: a keyword that few documents have says more about the intended one. */
+function getKeywordWeight(keywordIndex: number, documents: DocumentMatch[], documentCount: number): number {
+  const matchCount = documents.filter(({ keywordScores }) => keywordScores[keywordIndex] > 0).length;
+  return matchCount === 0 ? 1 : Math.log(1 + documentCount / matchCount);
 }
 
-function scoreDocument({ terms }: DocumentQuery, matches: EntryMatch[]): number {
-  const termScores = terms.map((_, index) =>
-    Math.max(...matches.map(({ entry, termQualities }) => FIELD_WEIGHTS[entry.field] * termQualities[index])),
+/** Highest for an entry that has all the keywords, in order, and no other. */
+function scoreEntry({ entry, keywordQualities, phraseQuality }: EntryMatch, keywordWeights: number[]): number {
+  const queryCoverage = getWeightedMean(keywordQualities, keywordWeights);
+  const entryCoverage = Math.min(1, keywordQualities.filter((quality) => quality > 0).length / entry.keywordCount);
+  return FIELD_WEIGHTS[entry.field] * (queryCoverage * entryCoverage + PHRASE_BONUS * phraseQuality);
+}
+
+function scoreDocument({ entryMatches, keywordScores }: DocumentMatch, keywordWeights: number[]): number {
+  const matchedWeight = getWeightedMean(
+    keywordScores.map((score) => (score > 0 ? 1 : 0)),
+    keywordWeights,
   );
-  const matchedFraction = termScores.filter(Boolean).length / terms.length;
-  if (matchedFraction < 0.5) return 0;
-  return (sumValues(termScores) / terms.length + Math.max(...matches.map(scoreEntry))) * matchedFraction ** 2;
+  if (matchedWeight < MIN_MATCHED_WEIGHT) return 0;
+  const bestEntryScore = Math.max(...entryMatches.map((match) => scoreEntry(match, keywordWeights)));
+  return (getWeightedMean(keywordScores, keywordWeights) + bestEntryScore) * matchedWeight;
 }
 
 /** Returns the ids of the documents that match `text`, best first. Ties keep the order of `entries`. */
 export function rankDocuments(text: string, entries: SearchEntry[]): string[] {
-  const query = parseDocumentQuery(text);
-  const results = Array.from(matchDocuments(query, entries), ([id, matches]) => ({
-    id,
-    score: scoreDocument(query, matches),
-  })).sort((first, second) => second.score - first.score);
+  const words = foldText(text).split(' ').filter(Boolean).slice(0, MAX_QUERY_WORDS);
+  const keywordPatterns = removeStopWords(words).map((keyword) => listWordPatterns(keyword, entries));
+  const documents = matchDocuments(keywordPatterns, listPhrasePatterns(words), entries);
+  const documentCount = new Set(entries.map((entry) => entry.documentId)).size;
+  const keywordWeights = keywordPatterns.map((_, index) => getKeywordWeight(index, documents, documentCount));
+  const results = documents
+    .map((document) => ({ id: document.id, score: scoreDocument(document, keywordWeights) }))
+    .sort((first, second) => second.score - first.score);
   return results
     .filter(({ score }) => score > results[0].score * MIN_RELATIVE_SCORE)
-    .slice(0, MAX_DOCUMENT_RESULTS)
+    .slice(0, MAX_RESULTS)
     .map(({ id }) => id);
 }

@@ -1,7 +1,8 @@
 import { foldText } from '../fold';
+import { toPhoneticKey } from '../phonetic';
 
 /** Uninflected words that a searcher uses interchangeably, and spellings that `foldText` keeps apart. */
-export const SYNONYM_GROUPS = [
+const SYNONYM_GROUPS = [
   // Prayer
   'নামাজ সালাত সালাহ নমাজ namaz salat salah prayer pray',
   'ওয়াক্ত সময় সময়সূচি waqt okto time',
@@ -86,3 +87,19 @@ export const SYNONYM_GROUPS = [
   'আগে পূর্বে before',
   'পর শেষে after',
 ].map((group) => foldText(group).split(' '));
+
+/** Parallel to `SYNONYM_GROUPS`. Computed on first use, to keep it out of the app's start-up. */
+let phoneticKeyGroups: string[][] | undefined;
+
+function findSynonyms(keyGroups: string[][], keys: string[]): string[] {
+  return SYNONYM_GROUPS.filter((_, index) => keys.some((key) => keyGroups[index].includes(key))).flat();
+}
+
+export function listSynonyms(foldedWords: string[]): string[] {
+  return findSynonyms(SYNONYM_GROUPS, foldedWords);
+}
+
+export function listSynonymsBySound(phoneticKeys: string[]): string[] {
+  phoneticKeyGroups ??= SYNONYM_GROUPS.map((group) => toPhoneticKey(group.join(' ')).split(' '));
+  return findSynonyms(phoneticKeyGroups, phoneticKeys);
+}

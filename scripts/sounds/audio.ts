@@ -26,3 +26,10 @@ export function applyFadeOut({ samples, sampleRate }: MonoAudio, fadeSeconds: nu
     sampleRate,
   };
 }
+
+export function halveSampleRate({ samples, sampleRate }: MonoAudio): MonoAudio {
+  const pairAverages = new Float32Array(Math.floor(samples.length / 2)).map(
+    (_, index) => (samples[2 * index] + samples[2 * index + 1]) / 2,
+  );
+  return { samples: pairAverages, sampleRate: sampleRate / 2 };
+}

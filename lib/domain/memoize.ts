@@ -1,12 +1,17 @@
-/** Caches the results of `compute` by its numeric argument. */
+/**
+ * Caches the results of `compute` by its integer argument.
+ * Keys are mostly consecutive days, so two arrays that grow away from the first key are faster than a Map.
+ */
 export function memoize<Result>(compute: (key: number) => Result): (key: number) => Result {
-  const results = new Map<number, Result>();
+  const laterResults: Result[] = [];
+  const earlierResults: Result[] = [];
+  let firstKey: number | undefined;
+
   return (key) => {
-    let result = results.get(key);
-    if (result === undefined) {
-      result = compute(key);
-      results.set(key, result);
-    }
-    return result;
+    firstKey ??= key;
+    const results = key >= firstKey ? laterResults : earlierResults;
+    const index = Math.abs(key - firstKey);
+    if (results[index] === undefined) results[index] = compute(key);
+    return results[index];
   };
 }

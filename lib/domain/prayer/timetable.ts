@@ -16,7 +16,7 @@ import { computeFajr } from './prayer-events';
 export interface TimetableInput {
   place: Place;
   settings: CalculationSettings;
-  /** The data of `place.district`. Null outside Bangladesh. */
+  /** The data of `place.district`. Null outside Bangladesh. Another district's data is ignored. */
   district: DistrictData | null;
 }
 
@@ -33,8 +33,10 @@ export interface Timetable {
   getHijriDateAt(instant: Instant): HijriDate | null;
 }
 
-export function createTimetable({ place, settings: storedSettings, district }: TimetableInput): Timetable {
-  const settings = resolveSettings(storedSettings, place);
+export function createTimetable(input: TimetableInput): Timetable {
+  const { place } = input;
+  const settings = resolveSettings(input.settings, place);
+  const district = input.district?.id === place.district ? input.district : null;
   const officialRows = district && settings.useOfficialCalendar ? district.officialRows : [];
   const officialRowsByDate = new Map(officialRows.map((row) => [row.date, row]));
   const observer = createObserver(place);

@@ -1,3 +1,4 @@
+import { clamp } from '../math';
 import type { Coordinates } from '../place/place';
 import { DAY_MS, type Instant } from '../time/instant';
 import { DEGREE } from './angle';
@@ -10,5 +11,5 @@ const ephemeris = createEphemeris();
 export function getSunAltitude(instant: Instant, coordinates: Coordinates): number {
   const solarDay = Math.floor(instant / DAY_MS + coordinates.lon / 360);
   const sinAltitude = getSinAltitude(createSunPath(createObserver(coordinates, ephemeris), solarDay), instant);
-  return Math.asin(Math.max(-1, Math.min(1, sinAltitude))) / DEGREE;
+  return Math.asin(clamp(sinAltitude, -1, 1)) / DEGREE;
 }

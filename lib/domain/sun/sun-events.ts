@@ -14,8 +14,9 @@ const SIN_HORIZON_ALTITUDE = Math.sin(-0.8333 * DEGREE);
 
 /** Beyond this the event is within an hour of transit or solar midnight, where iteration converges badly. */
 const GRAZING_COS_HOUR_ANGLE = 0.97;
+const INITIAL_HOUR_ANGLE_MS = 6 * HOUR_MS;
 const MAX_ITERATIONS = 6;
-/** Each step is at least 150 times smaller than the last, so one under this limit leaves about 0.1 s at most. */
+/** Outside the polar regions each step is about 1% of the last or less, so this limit leaves under 0.2 s. */
 const CONVERGED_STEP_MS = 20 * SECOND_MS;
 const BISECTION_TOLERANCE_MS = 50;
 /** Stops short of solar midnight, so that one night's dusk and dawn never round to the same minute. */
@@ -38,7 +39,7 @@ function bisectCrossing(path: SunPath, sinAltitude: number, direction: Direction
 function findCrossing(path: SunPath, sinAltitude: number, direction: Direction): Instant | null {
   const { observer, segment, meanNoon } = path;
   const sinGeocentricAltitude = sinAltitude + getParallaxCorrection(sinAltitude);
-  let estimate = path.transit;
+  let estimate = path.transit + direction * INITIAL_HOUR_ANGLE_MS;
 
   for (let iteration = 0; iteration < MAX_ITERATIONS; iteration++) {
     const sinDeclination = getSinDeclination(segment, estimate);

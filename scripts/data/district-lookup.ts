@@ -1,6 +1,7 @@
 import type { Place } from '@/lib/domain/place/place';
 import { foldText } from '@/lib/domain/search/fold';
 
+import { splitAliases } from './places-record';
 import { readCsv } from './read-csv';
 
 type DistrictRecord = Record<
@@ -39,7 +40,8 @@ const districtsByKey = new Map(
       record.id,
       record.name_en,
       record.name_bn,
-      ...`${record.aliases_en}|${record.aliases_bn}`.split('|'),
+      ...splitAliases(record.aliases_en),
+      ...splitAliases(record.aliases_bn),
     ];
     const place = toDistrictPlace(record);
     return names.filter(Boolean).map((name) => [toLookupKey(name), place] as const);

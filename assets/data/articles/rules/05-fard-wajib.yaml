@@ -8,7 +8,7 @@ summary:
 aliases: [আহকাম আরকান, নামাজের শর্ত, নামাযের ফরয, namajer foroj]
 body:
   bn:
-    answer: নামাজের কোনো ফরজ বাদ থেকে গেলে নামাজ হয় না, আবার পড়তে হয়। ওয়াজিব ভুলে ছুটলে সাহু সিজদায় ঘাটতি পূরণ হয়; ইচ্ছা করে ছাড়লে গুনাহ হয় এবং নামাজ আবার পড়া ওয়াজিব (নূরুল ইযাহ)।
+    answer: নামাজের কোনো ফরজ বাদ পড়লে নামাজ হয় না, আবার পড়তে হয়। ওয়াজিব ভুলে ছুটলে সাহু সিজদায় ঘাটতি পূরণ হয়; ইচ্ছা করে ছাড়লে গুনাহ হয় এবং নামাজ আবার পড়া ওয়াজিব (নূরুল ইযাহ)।
     sections:
       - heading: নামাজের আগের ফরজ
         blocks:
@@ -44,7 +44,8 @@ body:
               - দুই বৈঠকেই তাশাহহুদ পড়া।
               - সালাম বলে নামাজ শেষ করা।
               - বিতরে কুনুত পড়া; ঈদে বাড়তি তাকবির ও দ্বিতীয় রাকাতের রুকুর তাকবির বলা।
-              - 'ইমামের জোরে কিরাত পড়া: ফজরে, মাগরিব ও এশার প্রথম দুই রাকাতে, জুমা, ঈদ, তারাবি ও রমজানের বিতরে। জোহর, আসর ও ফরজের বাকি রাকাতে আস্তে পড়া।'
+              - 'ইমামের জোরে কিরাত পড়া: ফজরে, মাগরিব ও এশার প্রথম দুই রাকাতে, জুমা, ঈদ, তারাবি ও রমজানের বিতরে।'
+              - জোহরে, আসরে এবং মাগরিব ও এশার বাকি রাকাতে কিরাত আস্তে পড়া, একা পড়লেও।
           - note: রুকু থেকে সোজা হয়ে দাঁড়ানো ও দুই সিজদার মাঝে স্থির হয়ে বসাও ছাড়বেন না। নূরুল ইযাহে এগুলো সুন্নতের তালিকায় থাকলেও তার ব্যাখ্যাগ্রন্থ মারাকিল ফালাহ বলে, দলিল অনুযায়ী এগুলো ওয়াজিব।
           - narration:
               text: 'এক ব্যক্তিকে নবী (সা.) তিনবার বলেন: ফিরে গিয়ে নামাজ পড়ো, তুমি নামাজ পড়োনি। তারপর তাঁকে রুকু, দাঁড়ানো, সিজদা ও বসা, প্রতিটি ধীরস্থিরভাবে করতে শেখান।'
@@ -57,21 +58,21 @@ body:
           - link: { article: sahw }
           - link: { article: prayer-breakers }
     keyPoints:
-      - 'ফরজ তেরোটি: নামাজের আগে সাতটি, ভেতরে ছয়টি।'
+      - 'প্রচলিত গণনায় ফরজ তেরোটি: নামাজের আগে সাতটি, ভেতরে ছয়টি।'
       - সাহু সিজদায় ছুটে যাওয়া ফরজ পূরণ হয় না।
       - প্রতিটি ধাপে স্থির হয়ে তারপর পরের ধাপে যান।
 sources:
   - { book: bukhari, number: 757 }
   - { book: bukhari, number: 756 }
   - citation:
-      bn: শুরুম্বুলালি, নূরুল ইযাহ, নামাজের শর্ত, রুকন, ওয়াজিব, সুন্নত, মাকরুহ ও সাহু সিজদার পরিচ্ছেদ
-      en: al-Shurunbulali, Nur al-Idah, chapters on the conditions, pillars, wajib, sunnah and disliked acts of prayer, and the prostration of forgetfulness
+      bn: নূরুল ইযাহ, নামাজের শর্ত, রুকন, ওয়াজিব, সুন্নত, মাকরুহ ও সাহু সিজদার পরিচ্ছেদ
+      en: Nur al-Idah, chapters on the conditions, pillars, wajib, sunnah and disliked acts of prayer, and the prostration of forgetfulness
   - citation:
-      bn: শুরুম্বুলালি, মারাকিল ফালাহ, নামাজের ওয়াজিব পরিচ্ছেদ
-      en: al-Shurunbulali, Maraqi al-Falah, section on the wajib acts of prayer
+      bn: মারাকিল ফালাহ, নামাজের ওয়াজিব পরিচ্ছেদ
+      en: Maraqi al-Falah, section on the wajib acts of prayer
   - citation:
-      bn: মারগিনানি, আল-হিদায়া, নামাজের শর্ত ও নামাজের বিবরণ পরিচ্ছেদ
-      en: al-Marghinani, al-Hidaya, chapters on the conditions and the description of prayer
+      bn: আল-হিদায়া, নামাজের শর্ত ও নামাজের বিবরণ পরিচ্ছেদ
+      en: al-Hidaya, chapters on the conditions and the description of prayer
   - citation:
       bn: নববি, মিনহাজুত তালিবিন, নামাজের বিবরণ পরিচ্ছেদ
-      en: al-Nawawi, Minhaj al-Talibin, chapter on the description of prayer
+      en: Nawawi, Minhaj al-Talibin, chapter on the description of prayer

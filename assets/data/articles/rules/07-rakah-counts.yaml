@@ -12,7 +12,7 @@ body:
     sections:
       - heading: ফরজ ও সুন্নতে মুয়াক্কাদা
         blocks:
-          - paragraph: 'সুন্নতে মুয়াক্কাদা সেই নামাজ, যা নবী (সা.) নিয়মিত পড়তেন। নূরুল ইযাহ অনুযায়ী ফরজের আগে ও পরে তা এ রকম:'
+          - paragraph: 'সুন্নতে মুয়াক্কাদা মানে যে সুন্নত নিয়মিত পড়ার বিশেষ তাগিদ আছে। নূরুল ইযাহ অনুযায়ী ফরজের আগে ও পরে তা এ রকম:'
           - table:
               columns: [নামাজ, আগে সুন্নত, ফরজ, পরে সুন্নত]
               rows:
@@ -69,8 +69,8 @@ sources:
   - { book: bukhari, number: 937 }
   - { book: bukhari, number: 1183 }
   - citation:
-      bn: শুরুম্বুলালি, নূরুল ইযাহ, নফল, বিতর, মাকরুহ সময় ও মুসাফিরের নামাজের পরিচ্ছেদ
-      en: al-Shurunbulali, Nur al-Idah, chapters on voluntary prayers, witr, disliked times and the traveller's prayer
+      bn: নূরুল ইযাহ, নফল, বিতর, মাকরুহ সময় ও মুসাফিরের নামাজের পরিচ্ছেদ
+      en: Nur al-Idah, chapters on voluntary prayers, witr, disliked times and the traveller's prayer
   - citation:
       bn: নববি, মিনহাজুত তালিবিন, নফল নামাজ পরিচ্ছেদ
-      en: al-Nawawi, Minhaj al-Talibin, chapter on voluntary prayers
+      en: Nawawi, Minhaj al-Talibin, chapter on voluntary prayers

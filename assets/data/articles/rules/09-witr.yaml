@@ -46,7 +46,7 @@ body:
       - heading: যেখানে মতভেদ আছে
         blocks:
           - bullets:
-              - বিতর ওয়াজিব, এটি ইমাম আবু হানিফার মত। তাঁর দুই প্রধান ছাত্রের মতে এবং শাফেয়ি মাজহাবে এটি সুন্নত (আল-হিদায়া, মিনহাজুত তালিবিন)।
+              - বিতর ওয়াজিব, এটি ইমাম আবু হানিফার মত। তাঁর দুই প্রধান ছাত্রের মতে এটি সুন্নত (আল-হিদায়া)। শাফেয়ি মাজহাবসহ অধিকাংশ আলেমও একে সুন্নতে মুয়াক্কাদা বলেন (আল-মাজমু)।
               - ইমাম মালিক দুই রাকাতে সালাম ফিরিয়ে আরও এক রাকাত পড়া পছন্দ করেন (বিদায়াতুল মুজতাহিদ)। শাফেয়ি মতে বিতর এক থেকে এগারো রাকাত হতে পারে (মিনহাজুত তালিবিন)। এক, তিন ও পাঁচ রাকাতের কথা হাদিসে আছে (আবু দাউদ ১৪২২)।
               - হানাফি মতে কুনুত সারা বছর। শাফেয়ি মতে বিতরের কুনুত রমজানের শেষ অর্ধেকে, রুকুর পরে (আল-হিদায়া)।
     keyPoints:
@@ -65,14 +65,14 @@ sources:
       bn: মুসান্নাফ ইবনে আবি শাইবা, বিতরের কুনুতের দোয়া, বর্ণনা ৬৮৯৩ (সনদের মান যাচাই করা হয়নি)
       en: Ibn Abi Shayba, al-Musannaf, chapter on the dua in the qunut of witr, report 6893 (grade not checked)
   - citation:
-      bn: শুরুম্বুলালি, নূরুল ইযাহ, ওয়াক্ত ও বিতর পরিচ্ছেদ
-      en: al-Shurunbulali, Nur al-Idah, chapters on prayer times and witr
+      bn: নূরুল ইযাহ, ওয়াক্ত ও বিতর পরিচ্ছেদ
+      en: Nur al-Idah, chapters on prayer times and witr
   - citation:
-      bn: মারগিনানি, আল-হিদায়া, বিতর ও নামাজের বিবরণ পরিচ্ছেদ
-      en: al-Marghinani, al-Hidaya, chapters on witr and the description of prayer
+      bn: আল-হিদায়া, বিতর ও নামাজের বিবরণ পরিচ্ছেদ
+      en: al-Hidaya, chapters on witr and the description of prayer
   - citation:
-      bn: ইবনে রুশদ, বিদায়াতুল মুজতাহিদ, বিতর পরিচ্ছেদ
-      en: Ibn Rushd, Bidayat al-Mujtahid, chapter on witr
+      bn: বিদায়াতুল মুজতাহিদ, বিতর পরিচ্ছেদ
+      en: Bidayat al-Mujtahid, chapter on witr
   - citation:
-      bn: নববি, মিনহাজুত তালিবিন, নফল নামাজ পরিচ্ছেদ
-      en: al-Nawawi, Minhaj al-Talibin, chapter on voluntary prayers
+      bn: নববি, মিনহাজুত তালিবিন ও আল-মাজমু, নফল নামাজ পরিচ্ছেদ
+      en: Nawawi, Minhaj al-Talibin and al-Majmu', chapters on voluntary prayers

@@ -26,7 +26,7 @@ function isUpToDate(inputHash: string): boolean {
   return JSON.parse(readFileSync(CONTENT_MANIFEST_PATH, 'utf8')).inputHash === inputHash;
 }
 
-async function writeDatabase(): Promise<void> {
+async function writeDatabase(version: number): Promise<void> {
   // Imported on demand, so that an up-to-date build does not load the data packages.
   const { TABLE_WRITERS } = await import('./table-writers');
   const temporaryPath = `${CONTENT_DATABASE_PATH}.${process.pid}.tmp`;
@@ -34,7 +34,7 @@ async function writeDatabase(): Promise<void> {
   try {
     database.exec('BEGIN');
     for (const writeTables of TABLE_WRITERS) writeTables(database);
-    database.exec('COMMIT; VACUUM');
+    database.exec(`PRAGMA user_version = ${version}; COMMIT; VACUUM`);
     database.close();
     renameSync(temporaryPath, CONTENT_DATABASE_PATH);
   } finally {
@@ -49,8 +49,9 @@ export async function buildContentDatabase(): Promise<boolean> {
   if (isUpToDate(inputHash)) return false;
 
   mkdirSync(GENERATED_DIRECTORY, { recursive: true });
-  await writeDatabase();
-  const version = createHash('sha256').update(readFileSync(CONTENT_DATABASE_PATH)).digest('hex').slice(0, 12);
+  // user_version is a signed 32-bit integer, and 0 is an empty database.
+  const version = parseInt(inputHash.slice(0, 7), 16) + 1;
+  await writeDatabase(version);
   writeFileSync(CONTENT_MANIFEST_PATH, JSON.stringify({ version, inputHash }));
   return true;
 }

@@ -36,7 +36,9 @@ groups:
     title: { bn: কাজে ও মানুষের সঙ্গে, en: At work and in company }
     duas:
       - giving-salam
+      - for-knowledge
       - difficult-task
+      - dua-yunus
       - sneezing
       - thanking
       - anger
@@ -46,6 +48,7 @@ groups:
     title: { bn: দিনের শেষ, en: Ending the day }
     duas:
       - entering-home
+      - for-parents
       - at-nightfall
       - undressing
       - before-sleep

@@ -150,7 +150,7 @@
 
 - id: for-knowledge
   title: { bn: জ্ঞান বৃদ্ধির দোয়া, en: For knowledge }
-  aliases: [রাব্বি জিদনি ইলমা, ইলম বৃদ্ধির দোয়া, পড়াশোনার দোয়া, Rabbi zidni ilma]
+  aliases: [রাব্বি জিদনি ইলমা, ইলম বৃদ্ধির দোয়া, পড়াশোনার দোয়া, পরীক্ষার দোয়া, Rabbi zidni ilma]
   usage:
     bn: পড়তে বসে বা যেকোনো সময়, যতবার ইচ্ছা পড়ুন।
     en: When studying or at any time, as often as you wish.

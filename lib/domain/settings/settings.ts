@@ -1,9 +1,11 @@
 import * as v from 'valibot';
 
+import { createRange } from '../math';
 import { LANGUAGES } from '../text/language';
 
 export const METHODS = ['karachi', 'mwl', 'isna', 'egypt', 'ummAlQura'] as const;
 export const ASR_SCHOOLS = ['hanafi', 'standard'] as const;
+/** From the strongest to the weakest. */
 export const ALARM_SOUNDS = ['adhan', 'beep', 'silent'] as const;
 export const THEMES = ['system', 'light', 'dark'] as const;
 
@@ -20,6 +22,10 @@ export const HIJRI_OFFSET_RANGE: IntegerRange = { min: -2, max: 2 };
 export const PRECAUTION_RANGE: IntegerRange = { min: 0, max: 10 };
 export const ISHRAQ_WAIT_RANGE: IntegerRange = { min: 10, max: 30 };
 export const READER_SCALE_RANGE: IntegerRange = { min: 80, max: 180 };
+
+export function listRangeValues({ min, max }: IntegerRange): number[] {
+  return createRange(min, max - min + 1);
+}
 
 export function createIntegerSchema({ min, max }: IntegerRange) {
   return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));

@@ -1,0 +1,38 @@
+import type { AlarmSound } from '@/lib/domain/settings/settings';
+import type { Instant } from '@/lib/domain/time/instant';
+
+export interface AlarmNotification {
+  id: string;
+  at: Instant;
+  title: string;
+  body: string;
+  sound: AlarmSound;
+  /** The route that a tap opens. */
+  path: string;
+}
+
+export interface DeliveryPermissions {
+  canNotify: boolean;
+  /** False once only the system settings can grant `canNotify`. */
+  canPrompt: boolean;
+  canScheduleExact: boolean;
+  /** Sounds whose Android channel the user has muted or switched off. */
+  blockedSounds: AlarmSound[];
+  isDoNotDisturbOn: boolean;
+}
+
+export interface AlarmScheduler {
+  /** Creates or renames one Android channel per sound. Must precede the permission prompt and scheduling. */
+  createChannels(channelNames: Record<AlarmSound, string>): Promise<void>;
+  getPermissions(): Promise<DeliveryPermissions>;
+  requestNotificationPermission(): Promise<void>;
+  /** Opens the system page and resolves when the user returns. */
+  requestExactPermission(): Promise<void>;
+  openSystemSettings(): Promise<void>;
+  listPendingIds(): Promise<string[]>;
+  /** Replaces a pending notification with the same id. */
+  scheduleNotification(notification: AlarmNotification): Promise<void>;
+  cancelNotification(id: string): Promise<void>;
+  /** Reports each tap's `path`, including the tap that launched the app. Returns the unsubscribe function. */
+  subscribeToTaps(listener: (path: string) => void): () => void;
+}

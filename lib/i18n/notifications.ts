@@ -1,0 +1,110 @@
+import type { TFunction } from 'i18next';
+
+import type { AlarmKind } from '@/lib/domain/alarms/alarm';
+import type { Occurrence } from '@/lib/domain/alarms/occurrence';
+import type { PlannedAlarm } from '@/lib/domain/alarms/planner';
+import { getPeriods, getTimelineState } from '@/lib/domain/prayer/timeline';
+import type { Timetable } from '@/lib/domain/prayer/timetable';
+import type { AlarmSound } from '@/lib/domain/settings/settings';
+import type { Language } from '@/lib/domain/text/language';
+import { addMinutes, type Instant } from '@/lib/domain/time/instant';
+import type { AlarmNotification } from '@/lib/ports/alarm-scheduler';
+
+import { createFormatter, type Formatter } from './formatter';
+import { i18n } from './i18n';
+
+export const TEST_ALARM_ID = 'test';
+export const RENEWAL_NOTICE_ID = 'renewal';
+
+/** Longer than the adhan, which a new notification would cut off. */
+const RENEWAL_NOTICE_DELAY_MIN = 5;
+const SEPARATOR = ' · ';
+
+const TAP_PATHS: Partial<Record<AlarmKind, string>> = {
+  ishraq: '/duha',
+  chasht: '/duha',
+  duhaEnd: '/duha',
+  sehri: '/fasting',
+  iftar: '/fasting',
+};
+
+interface TextContext {
+  t: TFunction;
+  formatter: Formatter;
+  timetable: Timetable;
+}
+
+function formatTitle({ kind, date }: Occurrence, { t, formatter, timetable }: TextContext): string {
+  const time = formatter.formatDayTime(timetable.getDay(date), kind);
+  return t('notifications.title', { name: formatter.getEventName(kind, date), time });
+}
+
+function hasEnded({ kind, date, at, eventAt }: Occurrence, timetable: Timetable): boolean {
+  if (kind === 'iftar') return false;
+  if (kind === 'sehri' || kind === 'duhaEnd') return at >= eventAt;
+  return at >= getPeriods(timetable.getDay(date))[kind].end;
+}
+
+function formatStatus(occurrence: Occurrence, { t, formatter, timetable }: TextContext): string {
+  const { at, eventAt } = occurrence;
+  const duration = formatter.formatDuration(Math.abs(eventAt - at));
+  if (at < eventAt) return t('notifications.early', { duration });
+  if (hasEnded(occurrence, timetable)) return t('notifications.ended');
+  return at === eventAt ? t('notifications.started') : t('notifications.startedAgo', { duration });
+}
+
+function formatBody({ at, occurrences }: PlannedAlarm, context: TextContext): string {
+  const { t, formatter, timetable } = context;
+  const lines = occurrences.map((occurrence) => {
+    const status = formatStatus(occurrence, context);
+    return occurrences.length === 1 ? status : `${formatter.getEventName(occurrence.kind)}: ${status}`;
+  });
+
+  const { currentForbidden } = getTimelineState(timetable, at);
+  if (currentForbidden) {
+    lines.push(t('notifications.forbiddenUntil', { time: formatter.formatPeriodEnd(currentForbidden) }));
+  }
+  if (currentForbidden?.kind === 'forbiddenSunset') lines.push(t('times.asrException'));
+  return [...lines, timetable.place.name[formatter.language]].join(SEPARATOR);
+}
+
+/** One notification per planned alarm, then the notice to open the app. */
+export function buildNotifications(
+  plan: PlannedAlarm[],
+  timetable: Timetable,
+  language: Language,
+): AlarmNotification[] {
+  const lastAlarm = plan.at(-1);
+  if (!lastAlarm) return [];
+
+  const t = i18n.getFixedT(language);
+  const context = { t, timetable, formatter: createFormatter(language, timetable.place.tz) };
+  const alarms = plan.map((alarm) => ({
+    id: alarm.id,
+    at: alarm.at,
+    title: alarm.occurrences.map((occurrence) => formatTitle(occurrence, context)).join(SEPARATOR),
+    body: formatBody(alarm, context),
+    sound: alarm.sound,
+    path: TAP_PATHS[alarm.occurrences[0].kind] ?? '/',
+  }));
+  const renewalNotice: AlarmNotification = {
+    id: RENEWAL_NOTICE_ID,
+    at: addMinutes(lastAlarm.at, RENEWAL_NOTICE_DELAY_MIN),
+    title: t('notifications.renewalTitle'),
+    body: t('notifications.renewalBody'),
+    // A sound five minutes after an early iftar alarm could be taken for iftar itself.
+    sound: 'silent',
+    path: '/alarms',
+  };
+  return [...alarms, renewalNotice];
+}
+
+export function buildTestNotification(at: Instant, sound: AlarmSound, language: Language): AlarmNotification {
+  const t = i18n.getFixedT(language);
+  const title = t('notifications.testTitle');
+  return { id: TEST_ALARM_ID, at, title, body: t('notifications.testBody'), sound, path: '/alarms' };
+}
+
+export function getChannelNames(language: Language): Record<AlarmSound, string> {
+  return i18n.getFixedT(language)('alarms.sounds', { returnObjects: true });
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { clamp } from '@/lib/domain/math';
+import type { IntegerRange } from '@/lib/domain/settings/settings';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface StepperProps {
+  /** What is being changed, for the buttons' accessible names. */
+  label: string;
+  value: number;
+  valueText: string;
+  range: IntegerRange;
+  step?: number;
+  onChange: (value: number) => void;
+}
+
+export function Stepper({ label, value, valueText, range, step = 1, onChange }: StepperProps) {
+  const { t } = useTranslation();
+  const changeBy = (difference: number) => onChange(clamp(value + difference, range.min, range.max));
+  return (
+    <View className="flex-row items-center gap-2">
+      <IconButton
+        isOutlined
+        icon="remove"
+        label={t('common.decrease', { label })}
+        disabled={value <= range.min}
+        onPress={() => changeBy(-step)}
+      />
+      <View className="min-h-11 flex-1 justify-center rounded-lg bg-inset px-2">
+        <Text aria-live="polite" variant="large" weight="semibold" className="text-center">
+          {valueText}
+        </Text>
+      </View>
+      <IconButton
+        isOutlined
+        icon="add"
+        label={t('common.increase', { label })}
+        disabled={value >= range.max}
+        onPress={() => changeBy(step)}
+      />
+    </View>
+  );
+}

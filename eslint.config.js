@@ -35,6 +35,8 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'assets/generated', 'test-results', 'playwright-report']),
   expoConfig,
   prettierConfig,
+  // tsc checks namespace members, and this rule misses some of expo-notifications' enums.
+  { rules: { 'import/namespace': 'off' } },
   { files: ['*.js', 'dev/*.js', 'bench/**', 'scripts/**'], languageOptions: { globals: globals.node } },
   { files: ['test/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {

@@ -1,0 +1,2 @@
+export { OnboardingScreen as default } from '@/components/onboarding/OnboardingScreen';
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FastingBasisPill } from '@/components/times/FastingBasisPill';
+import { FastingTiles } from '@/components/times/FastingTiles';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { getRamadanDay } from '@/lib/domain/fasting/ramadan';
+import type { FastingEvent } from '@/lib/domain/prayer/timeline';
+import { useFormatter } from '@/lib/hooks/use-formatter';
+import { useTimetable, useToday } from '@/lib/hooks/use-timetable';
+
+import { CountdownLine } from './CountdownLine';
+
+/** Shows the day of the next fasting event, which is tomorrow after iftar. */
+export function FastingCard({ event }: { event: FastingEvent }) {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useFormatter();
+  const timetable = useTimetable();
+  const today = useToday();
+  const ramadanDay = getRamadanDay(timetable, event.date);
+
+  const captions = [formatRelativeDate(event.date, today)];
+  if (ramadanDay?.isProvisional) captions.push(t('common.eidOrThirtiethFast'));
+  else if (ramadanDay) captions.push(t('home.ramadanDay', { day: ramadanDay.dayNumber }));
+
+  return (
+    <Card testID="fasting-card" className="gap-2 p-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-1">
+        <View className="max-w-full">
+          <Text variant="caption" tone="muted">
+            {captions.join(' · ')}
+          </Text>
+          <Text role="heading" aria-level={2} variant="large" weight="bold">
+            {t('times.sehriAndIftar')}
+          </Text>
+        </View>
+        <FastingBasisPill isOfficial={event.isOfficial} />
+      </View>
+      <FastingTiles day={timetable.getDay(event.date)} />
+      <CountdownLine label={t(event.kind === 'iftar' ? 'times.untilIftar' : 'times.untilSehriEnd')} target={event.at} />
+    </Card>
+  );
+}

@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Countdown } from '@/components/ui/Countdown';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { Icon } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { TimelineState } from '@/lib/domain/prayer/timeline';
+import { useCurrentMinute } from '@/lib/hooks/use-clock';
+import { useFormatter } from '@/lib/hooks/use-formatter';
+import { useTimeZoneMismatch } from '@/lib/hooks/use-time-zone-mismatch';
+import { useTimelineState, useTimetable, useToday } from '@/lib/hooks/use-timetable';
+
+function TodayDates() {
+  const { formatDate, formatHijriDate, formatBanglaDate } = useFormatter();
+  const timetable = useTimetable();
+  const now = useCurrentMinute();
+  const today = useToday();
+  return (
+    <Touchable role="link" onPress={() => router.navigate('/calendar')} className="flex-row items-center gap-2">
+      <View className="flex-1">
+        <Text testID="hijri-date" variant="large" weight="bold" tone="on-hero">
+          {formatHijriDate(timetable.getHijriDateAt(now))}
+        </Text>
+        <View className="flex-row flex-wrap gap-x-4">
+          <Text tone="on-hero-muted">{formatDate(today)}</Text>
+          <Text tone="on-hero-muted">{formatBanglaDate(today, timetable.place.country)}</Text>
+        </View>
+      </View>
+      <View className="rounded-full border border-hero-line bg-hero-fill p-2">
+        <Icon name="calendar-outline" tone="on-hero" />
+      </View>
+    </Touchable>
+  );
+}
+
+function CurrentPeriod({ state }: { state: TimelineState }) {
+  const { t } = useTranslation();
+  const { getEventName, formatPeriodEnd, markApproximate } = useFormatter();
+  const now = useCurrentMinute();
+  const { currentForbidden, currentPrayer, currentVoluntary } = state;
+  const period = currentForbidden ?? currentPrayer ?? currentVoluntary;
+  if (!period) return null;
+
+  const name = [currentPrayer, currentVoluntary]
+    .filter((running) => running !== null)
+    .map(({ kind, date }) => getEventName(kind, date))
+    .join(' · ');
+  const runningTitle = t(currentPrayer ? 'home.running' : 'home.runningDuha', { name });
+
+  return (
+    <View testID="current-period" className="gap-1.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="large" weight="bold" tone="on-hero">
+          {currentForbidden ? t('times.forbiddenNow') : runningTitle}
+        </Text>
+        <Text tone="on-hero-muted">
+          {t('times.endsAt', { time: markApproximate(formatPeriodEnd(period), period.isEndApproximate) })}
+        </Text>
+      </View>
+      <ProgressBar label={t('home.periodProgress')} fraction={(now - period.start) / (period.end - period.start)} />
+      {period.kind === 'forbiddenSunrise' && (
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text tone="on-hero">{t('times.duha.sunrise.countdown')}</Text>
+          <Countdown target={period.end} tone="on-hero" />
+        </View>
+      )}
+      {period.kind === 'forbiddenSunset' && (
+        <Text weight="semibold" tone="on-hero-accent">
+          {t('times.asrException')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function HomeHero() {
+  const { t } = useTranslation();
+  const { language, getEventName, formatDayTime, formatUtcOffset } = useFormatter();
+  const timetable = useTimetable();
+  const now = useCurrentMinute();
+  const state = useTimelineState();
+  const hasZoneMismatch = useTimeZoneMismatch();
+  const { kind, date, start } = state.nextPrayer;
+
+  return (
+    <HeroCard testID="hero" tone={state.currentForbidden ? 'danger' : 'brand'} className="py-4">
+      <TodayDates />
+      {hasZoneMismatch && (
+        <Pill
+          tone="on-hero"
+          icon="globe-outline"
+          label={t('times.placeTime', { place: timetable.place.name[language], offset: formatUtcOffset(now) })}
+          className="self-start"
+        />
+      )}
+      <View testID="next-prayer" className="items-center border-t border-hero-line pt-3">
+        <Text tone="on-hero-muted">{t('home.nextPrayer')}</Text>
+        <Text variant="heading" weight="bold" tone="on-hero-accent" className="text-center">
+          {getEventName(kind, date)} · {formatDayTime(timetable.getDay(date), kind)}
+        </Text>
+        <Countdown isFixedSize target={start} variant="clock" tone="on-hero" className="-mb-2" />
+      </View>
+      <CurrentPeriod state={state} />
+    </HeroCard>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { LanguageButton } from '@/components/shell/LanguageButton';
+import { Text } from '@/components/ui/Text';
+import { WriteErrorBanner } from '@/components/ui/WriteErrorBanner';
+
+interface OnboardingStepProps {
+  picture: ReactNode;
+  title: string;
+  subtitle: string;
+  message: string;
+  /** The step's buttons. */
+  children: ReactNode;
+}
+
+export function OnboardingStep({ picture, title, subtitle, message, children }: OnboardingStepProps) {
+  return (
+    <SafeAreaView role="main" style={{ flex: 1 }}>
+      <WriteErrorBanner />
+      <ScrollView contentContainerClassName="grow items-center p-4">
+        <View className="self-end">
+          <LanguageButton />
+        </View>
+        <View className="grow items-center justify-center py-6">
+          {picture}
+          <Text isFixedSize role="heading" aria-level={1} variant="display" weight="bold" tone="brand" className="mt-5">
+            {title}
+          </Text>
+          <Text variant="heading" weight="semibold" className="text-center">
+            {subtitle}
+          </Text>
+        </View>
+        <View className="w-full max-w-[420px] gap-3 pb-6">
+          <Text tone="muted" className="pb-2 text-center">
+            {message}
+          </Text>
+          {children}
+        </View>
+      </ScrollView>
+    </SafeAreaView>
+  );
+}

@@ -1,0 +1,23 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { useColors } from '@/lib/theme/theme-context';
+
+import { TabBar, TAB_BAR_CLEARANCE } from './TabBar';
+import { TABS } from './tabs';
+import { BottomClearanceContext } from './use-content-style';
+
+export function TabNavigator() {
+  const colors = useColors();
+  return (
+    <BottomClearanceContext value={TAB_BAR_CLEARANCE}>
+      <Tabs
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.page } }}
+      >
+        {TABS.map(({ routeName }) => (
+          <Tabs.Screen key={routeName} name={routeName} />
+        ))}
+      </Tabs>
+    </BottomClearanceContext>
+  );
+}

@@ -1,0 +1,20 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { USER_DATABASE_NAME } from '@/lib/adapters/sqlite/open-repositories';
+import type { AlarmNotification } from '@/lib/ports/alarm-scheduler';
+import type { Services } from '@/lib/ports/services';
+
+/** Adds functions to `window`, for the browser console, tests and benchmarks. */
+export function exposeDebugFunctions(services: Services, listPending: () => AlarmNotification[]): void {
+  Object.assign(window, {
+    pendingAlarms: () => listPending().map(({ at, title, body, sound }) => ({ at, title, body, sound })),
+    async waitForWrites() {
+      // A read is queued behind every earlier write.
+      await services.settings.loadSettings();
+    },
+    async runSql(sql: string, databaseName = USER_DATABASE_NAME) {
+      const database = await openDatabaseAsync(databaseName);
+      return database.getAllAsync(sql);
+    },
+  });
+}

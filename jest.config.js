@@ -33,6 +33,8 @@ module.exports = {
       ...sharedOptions,
       displayName: 'screens',
       preset: 'jest-expo',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/support/set-up-screens.js'],
       testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
     },
   ],

@@ -1,10 +1,12 @@
+import { memoizeUntilRejected } from '@/lib/adapters/memoize-until-rejected';
+
 import { showToast } from './toast';
 
 /** Longer than a reloaded page takes to release its lock. */
 const NOTICE_DELAY_MS = 1000;
 
 /** Browser SQLite allows one tab. Resolves once no other tab holds the lock, and keeps it until this page closes. */
-export function acquireDatabaseLock(): Promise<void> {
+function requestDatabaseLock(): Promise<void> {
   let notice: HTMLElement | undefined;
   const timeoutId = setTimeout(() => {
     notice = showToast({
@@ -22,3 +24,6 @@ export function acquireDatabaseLock(): Promise<void> {
     });
   });
 }
+
+/** Memoized, because a retried startup would otherwise wait for this page's own lock. */
+export const acquireDatabaseLock = memoizeUntilRejected(requestDatabaseLock);

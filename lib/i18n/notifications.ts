@@ -34,9 +34,13 @@ interface TextContext {
   timetable: Timetable;
 }
 
-function formatTitle({ kind, date }: Occurrence, { t, formatter, timetable }: TextContext): string {
-  const time = formatter.formatDayTime(timetable.getDay(date), kind);
-  return t('notifications.title', { name: formatter.getEventName(kind, date), time });
+function formatTitle({ occurrences }: PlannedAlarm, { formatter, timetable }: TextContext): string {
+  const eventTexts = occurrences.flatMap(({ kind, date, eventAt, offsetBase }) => {
+    const events: AlarmKind[] = offsetBase === eventAt ? [kind] : [kind, 'iftar'];
+    const day = timetable.getDay(date);
+    return events.map((event) => `${formatter.getEventName(event, date)} ${formatter.formatDayTime(day, event)}`);
+  });
+  return [...new Set(eventTexts)].join(SEPARATOR);
 }
 
 function hasEnded({ kind, date, at, eventAt }: Occurrence, timetable: Timetable): boolean {
@@ -46,11 +50,11 @@ function hasEnded({ kind, date, at, eventAt }: Occurrence, timetable: Timetable)
 }
 
 function formatStatus(occurrence: Occurrence, { t, formatter, timetable }: TextContext): string {
-  const { at, eventAt } = occurrence;
-  const duration = formatter.formatDuration(Math.abs(eventAt - at));
-  if (at < eventAt) return t('notifications.early', { duration });
+  const { at, offsetBase } = occurrence;
+  const duration = formatter.formatDuration(Math.abs(offsetBase - at));
+  if (at < offsetBase) return t('notifications.early', { duration });
   if (hasEnded(occurrence, timetable)) return t('notifications.ended');
-  return at === eventAt ? t('notifications.started') : t('notifications.startedAgo', { duration });
+  return at === offsetBase ? t('notifications.started') : t('notifications.startedAgo', { duration });
 }
 
 function formatBody({ at, occurrences }: PlannedAlarm, context: TextContext): string {
@@ -82,7 +86,7 @@ export function buildNotifications(
   const alarms = plan.map((alarm) => ({
     id: alarm.id,
     at: alarm.at,
-    title: alarm.occurrences.map((occurrence) => formatTitle(occurrence, context)).join(SEPARATOR),
+    title: formatTitle(alarm, context),
     body: formatBody(alarm, context),
     sound: alarm.sound,
     path: TAP_PATHS[alarm.occurrences[0].kind] ?? '/',

@@ -1,7 +1,9 @@
 import { Database } from 'node-sqlite3-wasm';
-import { copyFileSync, mkdtempSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { randomUUID } from 'node:crypto';
+import { copyFileSync } from 'node:fs';
 import path from 'node:path';
+
+import { getTemporaryPath } from '../support/temporary-files';
 
 /** Real SQLite behind expo-sqlite's async API. */
 export function openNodeDatabase(filePath = ':memory:') {
@@ -27,7 +29,7 @@ export function openNodeDatabase(filePath = ':memory:') {
 
 /** Opens a private copy, because node-sqlite3-wasm locks a file against other Jest workers even for reads. */
 export function openDatabaseCopy(filePath) {
-  const copyPath = path.join(mkdtempSync(path.join(tmpdir(), 'prohor-')), 'copy.db');
+  const copyPath = getTemporaryPath(`${randomUUID()}.db`);
   copyFileSync(filePath, copyPath);
   return openNodeDatabase(copyPath);
 }

@@ -39,6 +39,8 @@ export interface Occurrence {
   at: Instant;
   /** The shown time of the prayer or event. */
   eventAt: Instant;
+  /** What the offset counts from: `eventAt`, or iftar for Maghrib in Ramadan. */
+  offsetBase: Instant;
   sound: AlarmSound;
   isAdhanReplaced: boolean;
   isMovedIntoWindow: boolean;
@@ -71,5 +73,5 @@ export function getOccurrence(alarm: Alarm, date: CivilDate, context: AlarmConte
   const selectedSound = getSelectedSound(alarm, context);
   const isAdhanReplaced = selectedSound === 'adhan' && !isAdhanSafe({ kind, date, at }, timetable);
   const sound = isAdhanReplaced ? 'beep' : selectedSound;
-  return { kind, date, at, eventAt, sound, isAdhanReplaced, isMovedIntoWindow: at !== requestedAt };
+  return { kind, date, at, eventAt, offsetBase, sound, isAdhanReplaced, isMovedIntoWindow: at !== requestedAt };
 }

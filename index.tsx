@@ -1,5 +1,6 @@
 import { createAlarmScheduler, enableForegroundAlarms } from '@/lib/adapters/alarm-scheduler';
 import { registerBackgroundTask } from '@/lib/adapters/background-task';
+import { compass } from '@/lib/adapters/compass';
 import { haptics } from '@/lib/adapters/haptics';
 import { locationService } from '@/lib/adapters/location-service';
 import { memoizeUntilRejected } from '@/lib/adapters/memoize-until-rejected';
@@ -21,6 +22,7 @@ const loadRuntime = memoizeUntilRejected(async () => {
     ...(await openRepositories()),
     clock: systemClock,
     location: locationService,
+    compass,
     scheduler: createAlarmScheduler(soundFileNames),
     soundPlayer,
     haptics,

@@ -17,9 +17,12 @@ import { readScenario, storeScenario } from './scenario';
 import { createBrowserScheduler } from './stand-ins/browser-scheduler';
 import { browserSharing } from './stand-ins/browser-sharing';
 import { createOffsetClock } from './stand-ins/offset-clock';
+import { createScriptedCompass } from './stand-ins/scripted-compass';
 import { createScriptedLocation } from './stand-ins/scripted-location';
 
 const scenario = readScenario(window.location.search);
+const compass = createScriptedCompass(scenario.heading);
+Object.assign(window, { setHeading: compass.setHeading });
 
 bootApp(
   memoizeUntilRejected(async () => {
@@ -30,6 +33,7 @@ bootApp(
       ...(await openRepositories()),
       clock,
       location: scenario.gps ? createScriptedLocation(scenario.gps) : locationService,
+      compass,
       scheduler,
       soundPlayer,
       haptics,

@@ -1,11 +1,13 @@
 export interface CompassReading {
-  /** Degrees clockwise from magnetic north. */
+  /** Where the device's top edge points, in degrees clockwise from magnetic north. */
   magneticHeading: number;
   needsCalibration: boolean;
 }
 
+/** Receives null if the device has no magnetometer or the first reading times out. Readings may still follow. */
+export type CompassListener = (reading: CompassReading | null) => void;
+
 export interface Compass {
-  isAvailable(): Promise<boolean>;
-  /** The returned function stops the sensors. */
-  subscribeToHeading(listener: (reading: CompassReading) => void): () => void;
+  /** Never requests a permission. The returned function stops the sensors. */
+  subscribeToHeading(listener: CompassListener): () => void;
 }

@@ -3,6 +3,7 @@ import type { AlarmScheduler } from './alarm-scheduler';
 import type { ArticleRepository } from './article-repository';
 import type { BookmarkRepository } from './bookmark-repository';
 import type { Clock } from './clock';
+import type { Compass } from './compass';
 import type { DayTimesCache } from './day-times-cache';
 import type { Haptics, Sharing, WakeLock } from './device';
 import type { DistrictRepository } from './district-repository';
@@ -37,6 +38,7 @@ export interface ContentRepositories {
 export interface Services extends UserRepositories, ContentRepositories {
   clock: Clock;
   location: LocationService;
+  compass: Compass;
   scheduler: AlarmScheduler;
   soundPlayer: SoundPlayer;
   haptics: Haptics;

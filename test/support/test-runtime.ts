@@ -1,3 +1,4 @@
+import { createScriptedCompass } from '@/dev/stand-ins/scripted-compass';
 import { createContentRepositories, createUserRepositories } from '@/lib/adapters/sqlite/repositories';
 import { loadStore } from '@/lib/store/store';
 
@@ -33,6 +34,7 @@ export async function createTestRuntime({
     ...contentRepositories,
     clock,
     location: { requestPermission: async () => false, getFix: jest.fn() },
+    compass: createScriptedCompass(),
     scheduler: createFakeScheduler(),
     soundPlayer: { hasAdhan: true, playSound: jest.fn(() => () => {}) },
     haptics: { vibrateLightly: jest.fn(), vibrateForSuccess: jest.fn() },

@@ -1,0 +1,11 @@
+/** Reduces `degrees` to the range 0 to 360. */
+export function normalizeDegrees(degrees: number): number {
+  'worklet';
+  return ((degrees % 360) + 360) % 360;
+}
+
+/** The shortest rotation from `fromBearing` to `toBearing`, from -180 to 180. Positive is clockwise. */
+export function getTurnAngle(fromBearing: number, toBearing: number): number {
+  'worklet';
+  return normalizeDegrees(toBearing - fromBearing + 180) - 180;
+}

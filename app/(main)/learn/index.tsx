@@ -1,0 +1,2 @@
+export { LearnScreen as default } from '@/components/learn/LearnScreen';
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';

@@ -1,0 +1,2 @@
+export { DuaScreen as default } from '@/components/duas/DuaScreen';
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';

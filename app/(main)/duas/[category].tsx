@@ -1,0 +1,2 @@
+export { DuaCategoryScreen as default } from '@/components/duas/DuaCategoryScreen';
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { View, type ViewInstance, type ViewProps } from 'react-native';
 
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
@@ -40,25 +40,45 @@ export function TableHead({ columns }: { columns: TableColumn[] }) {
 }
 
 interface TableRowProps extends ViewProps {
+  ref?: Ref<ViewInstance>;
   columns: TableColumn[];
   /** One per column. A string gets the default text style. */
   cells: ReactNode[];
   rowIndex: number;
   isHighlighted?: boolean;
+  /** A cell that spans the row, above the columns. */
+  header?: ReactNode;
+  /** A cell that spans the row, below the columns. */
+  footer?: ReactNode;
 }
 
-export function TableRow({ columns, cells, rowIndex, isHighlighted, className, ...props }: TableRowProps) {
+export function TableRow({
+  columns,
+  cells,
+  rowIndex,
+  isHighlighted,
+  header,
+  footer,
+  className,
+  ...props
+}: TableRowProps) {
   return (
     <View
       role="row"
       className={mergeClasses(
         'flex-row items-center gap-1 px-2.5 py-2',
+        Boolean(header || footer) && 'flex-wrap',
         rowIndex % 2 === 0 ? 'bg-card' : 'bg-zebra',
         isHighlighted && 'bg-brand-tint',
         className,
       )}
       {...props}
     >
+      {header ? (
+        <View role="rowheader" className="w-full">
+          {header}
+        </View>
+      ) : null}
       {columns.map((column, index) => (
         <View key={index} role="cell" style={getCellStyle(column)}>
           {typeof cells[index] === 'string' ? (
@@ -70,6 +90,11 @@ export function TableRow({ columns, cells, rowIndex, isHighlighted, className, .
           )}
         </View>
       ))}
+      {footer ? (
+        <View role="cell" className="w-full">
+          {footer}
+        </View>
+      ) : null}
     </View>
   );
 }

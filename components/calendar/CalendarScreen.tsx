@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PlaceChip } from '@/components/pickers/PlaceChip';
+import { StackScreen } from '@/components/shell/Screen';
+import { ScrollContent } from '@/components/shell/ScrollContent';
+import { Pane, SplitPanes } from '@/components/shell/SplitPanes';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { type CivilMonth, getCivilMonth, getFirstDate } from '@/lib/domain/calendar/civil-month';
+import type { CivilDate } from '@/lib/domain/time/civil-date';
+import { useFormatter } from '@/lib/hooks/use-formatter';
+import { useTimetable, useToday } from '@/lib/hooks/use-timetable';
+import { useWindowClass } from '@/lib/hooks/use-window-class';
+
+import { DateBar } from './DateBar';
+import { DayDetails } from './DayDetails';
+import { MarkedDayList } from './MarkedDayList';
+import { MonthGrid } from './MonthGrid';
+
+export function CalendarScreen() {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormatter();
+  const { isSplitPane } = useWindowClass();
+  const timetable = useTimetable();
+  const today = useToday();
+  const [selectedMonth, setSelectedMonth] = useState<CivilMonth | null>(null);
+  const [selectedDate, setSelectedDate] = useState<CivilDate | null>(null);
+
+  const currentMonth = getCivilMonth(today);
+  const month = selectedMonth ?? currentMonth;
+  const sidePaneDate = selectedDate ?? (month === currentMonth ? today : getFirstDate(month));
+
+  function showMonth(newMonth: CivilMonth): void {
+    setSelectedMonth(newMonth);
+    setSelectedDate(null);
+  }
+
+  return (
+    <StackScreen title={t('navigation.calendar')} actions={<PlaceChip />}>
+      <ScrollContent maxWidth="wide">
+        <SplitPanes>
+          <Pane flex={3}>
+            {timetable.getHijriDate(today) === null && (
+              <Notice severity="warning" message={t('calendar.clockOutOfRange')} />
+            )}
+            <View className="gap-3">
+              <DateBar month={month} onChange={showMonth} />
+              <MonthGrid
+                month={month}
+                selectedDate={isSplitPane ? sidePaneDate : selectedDate}
+                onSelectDate={setSelectedDate}
+              />
+            </View>
+            <MarkedDayList month={month} onSelectDate={setSelectedDate} />
+          </Pane>
+          {isSplitPane && (
+            <Pane flex={2}>
+              <DayDetails date={sidePaneDate} />
+            </Pane>
+          )}
+        </SplitPanes>
+      </ScrollContent>
+      {!isSplitPane && selectedDate !== null && (
+        <Sheet title={formatShortDate(selectedDate)} onClose={() => setSelectedDate(null)}>
+          <DayDetails date={selectedDate} />
+        </Sheet>
+      )}
+    </StackScreen>
+  );
+}

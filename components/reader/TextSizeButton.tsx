@@ -8,7 +8,9 @@ import { Stepper } from '@/components/ui/Stepper';
 import { READER_SCALE_RANGE } from '@/lib/domain/settings/settings';
 import { useSetting } from '@/lib/hooks/use-store';
 
-import { ReaderText } from './ReaderText';
+import { ArabicText, ReaderText } from './ReaderText';
+
+const ARABIC_SAMPLE = 'سُبْحَانَ اللَّهِ';
 
 export function TextSizeButton() {
   const { t } = useTranslation();
@@ -21,6 +23,7 @@ export function TextSizeButton() {
       <IconButton icon="text-outline" label={label} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={label} onClose={closeSheet} footer={<Button label={t('common.done')} onPress={closeSheet} />}>
+          <ArabicText isCentered>{ARABIC_SAMPLE}</ArabicText>
           <ReaderText className="text-center">{t('reader.sample')}</ReaderText>
           <Stepper
             label={label}

@@ -1,4 +1,5 @@
-import type { BookmarkRepository, ReadingPosition } from '@/lib/ports/bookmark-repository';
+import type { VerseKey } from '@/lib/domain/quran/verse';
+import type { BookmarkRepository } from '@/lib/ports/bookmark-repository';
 
 import { buildDelete, buildUpsert, type UserDatabase } from './user-database';
 
@@ -8,7 +9,7 @@ export function createBookmarkRepository(database: UserDatabase): BookmarkReposi
     saveBookmark: (bookmark) => database.commitStatements(buildUpsert('bookmarks', { ...bookmark })),
     deleteBookmark: (id) => database.commitStatements(buildDelete('bookmarks', id)),
     async loadReadingPosition() {
-      const [position] = await database.readRows<ReadingPosition>('SELECT surah, verse FROM reading_position');
+      const [position] = await database.readRows<VerseKey>('SELECT surah, verse FROM reading_position');
       return position ?? null;
     },
     saveReadingPosition: ({ surah, verse }) =>

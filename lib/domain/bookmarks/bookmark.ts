@@ -10,3 +10,14 @@ export interface Bookmark {
   refId: string;
   createdAt: Instant;
 }
+
+export function removeBookmark(bookmarks: Bookmark[], id: string): Bookmark[] {
+  return bookmarks.filter((bookmark) => bookmark.id !== id);
+}
+
+/** Keeps the newest first, and replaces any bookmark with the same id. */
+export function insertBookmark(bookmarks: Bookmark[], bookmark: Bookmark): Bookmark[] {
+  return [bookmark, ...removeBookmark(bookmarks, bookmark.id)].sort(
+    (first, second) => second.createdAt - first.createdAt,
+  );
+}

@@ -8,3 +8,8 @@ export interface Para {
   first: VerseKey;
   last: VerseKey;
 }
+
+/** The para that contains a verse. `paras` must be in order. */
+export function findPara(paras: Para[], { surah, verse }: VerseKey): Para | undefined {
+  return paras.find(({ last }) => surah < last.surah || (surah === last.surah && verse <= last.verse));
+}

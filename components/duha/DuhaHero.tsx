@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DUHA_PHASE_APPEARANCES } from '@/components/times/duha-phases';
+import { Countdown } from '@/components/ui/Countdown';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { Icon } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { type DuhaPhase, getDuhaState } from '@/lib/domain/duha/duha-state';
+import { usesFallbackLatitude } from '@/lib/domain/duha/morning';
+import { useCurrentMinute } from '@/lib/hooks/use-clock';
+import { useFormatter } from '@/lib/hooks/use-formatter';
+import { useTimeZoneMismatch } from '@/lib/hooks/use-time-zone-mismatch';
+import { useTimetable } from '@/lib/hooks/use-timetable';
+
+const MORNING_DUAS_LINK = { href: '/duas/masnun?group=morning-evening', labelKey: 'duha.morningDuas' } as const;
+const GUIDE_LINK = { href: '/learn/duha', labelKey: 'duha.howToPray' } as const;
+
+function HeroLink({ phase }: { phase: DuhaPhase }) {
+  const { t } = useTranslation();
+  const { href, labelKey } = phase === 'waiting' || phase === 'sunrise' ? MORNING_DUAS_LINK : GUIDE_LINK;
+  return (
+    <Touchable
+      role="link"
+      onPress={() => router.push(href)}
+      className="flex-row items-center gap-2 border-t border-hero-line py-2.5"
+    >
+      <Icon name="book-outline" size={18} tone="on-hero-accent" />
+      <Text weight="semibold" tone="on-hero-accent" className="flex-1">
+        {t(labelKey)}
+      </Text>
+      <Icon name="chevron-forward" size={18} tone="on-hero-accent" />
+    </Touchable>
+  );
+}
+
+export function DuhaHero() {
+  const { t } = useTranslation();
+  const { language, formatUtcOffset } = useFormatter();
+  const timetable = useTimetable();
+  const now = useCurrentMinute();
+  const hasZoneMismatch = useTimeZoneMismatch();
+  const { phase, date, countdownTarget } = getDuhaState(timetable, now);
+  const { icon, tone } = DUHA_PHASE_APPEARANCES[phase];
+
+  return (
+    <HeroCard testID="duha-hero" tone={tone} className="gap-2 pb-0.5 pt-4">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text role="heading" aria-level={2} aria-live="polite" variant="heading" weight="bold" tone="on-hero">
+            {t(`times.duha.${phase}.title`)}
+          </Text>
+          <Text tone="on-hero-muted">{t(`duha.hints.${phase}`)}</Text>
+        </View>
+        <Icon name={icon} size={28} tone="on-hero-accent" />
+      </View>
+      <View className="items-center pt-1">
+        <Text weight="semibold" tone="on-hero-accent" className="text-center">
+          {t(`times.duha.${phase}.countdown`)}
+        </Text>
+        <Countdown isFixedSize target={countdownTarget} variant="clock" tone="on-hero" className="-mb-2 -mt-1" />
+        {usesFallbackLatitude(timetable.getDay(date)) && <Pill tone="on-hero" label={t('common.approximate')} />}
+      </View>
+      {hasZoneMismatch && (
+        <Pill
+          tone="on-hero"
+          icon="globe-outline"
+          label={t('times.placeTime', { place: timetable.place.name[language], offset: formatUtcOffset(now) })}
+          className="self-center"
+        />
+      )}
+      <HeroLink phase={phase} />
+    </HeroCard>
+  );
+}

@@ -19,6 +19,7 @@ test('acceptance check 7: a Fajr alarm at -10 fires 10 minutes before Fajr', asy
   await enableAlarm(page, 'time-fajr');
   await page.getByRole('radio', { name: '10 min before' }).click();
   await expect(page.getByTestId('next-ring')).toHaveText('Next ring: Today, 5:14 AM');
+  await expectFirstAlarm(page).toMatchObject({ at: Date.parse('2027-01-15T05:14:00+06:00') });
 
   await page.clock.pauseAt(new Date('2027-01-15T05:13:59+06:00'));
   await expect(page.getByTestId('notification')).toBeHidden();
@@ -37,6 +38,7 @@ test('an alarm is scheduled again after a restart', async ({ page }) => {
 test('a tap on the Ishraq notification opens the Duha screen', async ({ page }) => {
   await openWithControlledClock(page, '/', '2027-01-15T06:50:00+06:00');
   await enableAlarm(page, 'time-ishraq');
+  await expectFirstAlarm(page).toMatchObject({ title: 'Ishraq 6:57 AM' });
   await page.clock.setSystemTime(new Date('2027-01-15T06:56:59+06:00'));
   await page.getByTestId('notification').click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Duha prayer');

@@ -20,7 +20,7 @@ export function createDayTimesCache(database: UserDatabase, buildVersion: string
       const rows = days.map((day) => ({ ...keyColumns, date: formatIsoDate(day.date), times: JSON.stringify(day) }));
       return database.commitStatements(
         { sql: 'DELETE FROM day_times', parameters: [] },
-        ...rows.map((row) => buildUpsert('day_times', row)),
+        buildUpsert('day_times', ...rows),
       );
     },
   };

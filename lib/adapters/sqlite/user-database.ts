@@ -30,15 +30,16 @@ export async function createUserDatabase(database: SqlDatabase): Promise<UserDat
   };
 }
 
-/** Inserts `row`, or updates only its columns if the primary key exists. Keys must be column names, never user text. */
-export function buildUpsert(table: string, row: Record<string, SqlValue | boolean>): SqlStatement {
-  const columns = Object.keys(row);
-  const placeholders = columns.map(() => '?');
+/** Inserts `rows`, or updates only their columns where the primary key exists. Keys are column names, never user text. */
+export function buildUpsert(table: string, ...rows: Record<string, SqlValue | boolean>[]): SqlStatement {
+  const columns = Object.keys(rows[0]);
+  const rowPlaceholder = `(${columns.map(() => '?').join()})`;
   const assignments = columns.map((column) => `${column} = excluded.${column}`);
+  const values = rows.flatMap((row) => columns.map((column) => row[column]));
   return {
-    sql: `INSERT INTO ${table} (${columns.join()}) VALUES (${placeholders.join()})
+    sql: `INSERT INTO ${table} (${columns.join()}) VALUES ${rows.map(() => rowPlaceholder).join()}
           ON CONFLICT DO UPDATE SET ${assignments.join()}`,
-    parameters: Object.values(row).map((value) => (typeof value === 'boolean' ? Number(value) : value)),
+    parameters: values.map((value) => (typeof value === 'boolean' ? Number(value) : value)),
   };
 }
 

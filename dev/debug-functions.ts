@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { USER_DATABASE_NAME } from '@/lib/adapters/sqlite/open-repositories';
@@ -8,6 +9,7 @@ import type { Services } from '@/lib/ports/services';
 export function exposeDebugFunctions(services: Services, listPending: () => AlarmNotification[]): void {
   Object.assign(window, {
     pendingAlarms: () => listPending().map(({ at, title, body, sound }) => ({ at, title, body, sound })),
+    openRoute: (path: string) => router.replace(path),
     async waitForWrites() {
       // A read is queued behind every earlier write.
       await services.settings.loadSettings();

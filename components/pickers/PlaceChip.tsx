@@ -19,6 +19,7 @@ export function PlaceChip() {
     <>
       <Touchable
         role="button"
+        testID="place-chip"
         aria-label={t('places.change', { place: place.name[language] })}
         onPress={() => setIsPickerOpen(true)}
         className="max-w-[55%] flex-row items-center gap-1.5 rounded-lg border border-line bg-card px-2.5"

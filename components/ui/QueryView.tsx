@@ -21,7 +21,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
 
   if (query.isPending) {
     return (
-      <View className="items-center gap-3 py-12">
+      <View testID="loading" className="items-center gap-3 py-12">
         <ActivityIndicator aria-hidden size="large" color={colors.brand} />
         <Text tone="muted">{t('common.loading')}</Text>
       </View>

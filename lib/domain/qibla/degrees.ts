@@ -9,3 +9,8 @@ export function getTurnAngle(fromBearing: number, toBearing: number): number {
   'worklet';
   return normalizeDegrees(toBearing - fromBearing + 180) - 180;
 }
+
+/** Whole degrees from 0 to 359. */
+export function roundBearing(bearing: number): number {
+  return normalizeDegrees(Math.round(bearing));
+}

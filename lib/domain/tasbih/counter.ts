@@ -1,3 +1,4 @@
+import { parseWholeNumber } from '../text/digits';
 import type { Instant } from '../time/instant';
 
 export interface TasbihCounter {
@@ -7,4 +8,38 @@ export interface TasbihCounter {
   count: number;
   target: number;
   updatedAt: Instant;
+}
+
+export const DEFAULT_TARGET = 33;
+export const PRESET_TARGETS = [DEFAULT_TARGET, 99, 100];
+export const TARGET_RANGE = { min: 1, max: 9999 };
+export const NAME_LENGTH_RANGE = { min: 1, max: 40 };
+
+export interface RoundProgress {
+  completedRounds: number;
+  /** From 0 to the target. It stays at the target until the next tap starts a new round. */
+  countInRound: number;
+  isTargetReached: boolean;
+}
+
+export function getRoundProgress({ count, target }: TasbihCounter): RoundProgress {
+  const isTargetReached = count > 0 && count % target === 0;
+  return {
+    completedRounds: Math.floor(count / target),
+    countInRound: isTargetReached ? target : count % target,
+    isTargetReached,
+  };
+}
+
+/** Accepts Bangla or Latin digits. Returns null unless `text` is a whole number in `TARGET_RANGE`. */
+export function parseTarget(text: string): number | null {
+  const target = parseWholeNumber(text);
+  return target !== null && target >= TARGET_RANGE.min && target <= TARGET_RANGE.max ? target : null;
+}
+
+/** Returns the trimmed name, or null if its length in code points is outside `NAME_LENGTH_RANGE`. */
+export function parseCounterName(text: string): string | null {
+  const name = text.trim();
+  const { length } = [...name];
+  return length >= NAME_LENGTH_RANGE.min && length <= NAME_LENGTH_RANGE.max ? name : null;
 }

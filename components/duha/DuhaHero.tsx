@@ -10,7 +10,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { type DuhaPhase, getDuhaState } from '@/lib/domain/duha/duha-state';
-import { usesFallbackLatitude } from '@/lib/domain/duha/morning';
+import { hasDuhaWindow, usesFallbackLatitude } from '@/lib/domain/duha/morning';
 import { useCurrentMinute } from '@/lib/hooks/use-clock';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useTimeZoneMismatch } from '@/lib/hooks/use-time-zone-mismatch';
@@ -45,24 +45,33 @@ export function DuhaHero() {
   const hasZoneMismatch = useTimeZoneMismatch();
   const { phase, date, countdownTarget } = getDuhaState(timetable, now);
   const { icon, tone } = DUHA_PHASE_APPEARANCES[phase];
+  const day = timetable.getDay(date);
 
   return (
     <HeroCard testID="duha-hero" tone={tone} className="gap-2 pb-0.5 pt-4">
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <Text role="heading" aria-level={2} aria-live="polite" variant="heading" weight="bold" tone="on-hero">
+      <View>
+        <View className="flex-row items-center gap-2">
+          <Text
+            role="heading"
+            aria-level={2}
+            aria-live="polite"
+            variant="heading"
+            weight="bold"
+            tone="on-hero"
+            className="flex-1"
+          >
             {t(`times.duha.${phase}.title`)}
           </Text>
-          <Text tone="on-hero-muted">{t(`duha.hints.${phase}`)}</Text>
+          <Icon name={icon} size={24} tone="on-hero-accent" />
         </View>
-        <Icon name={icon} size={28} tone="on-hero-accent" />
+        <Text tone="on-hero-muted">{t(hasDuhaWindow(day) ? `duha.hints.${phase}` : 'duha.hints.noWindow')}</Text>
       </View>
       <View className="items-center pt-1">
         <Text weight="semibold" tone="on-hero-accent" className="text-center">
           {t(`times.duha.${phase}.countdown`)}
         </Text>
         <Countdown isFixedSize target={countdownTarget} variant="clock" tone="on-hero" className="-mb-2 -mt-1" />
-        {usesFallbackLatitude(timetable.getDay(date)) && <Pill tone="on-hero" label={t('common.approximate')} />}
+        {usesFallbackLatitude(day) && <Pill tone="on-hero" label={t('common.approximate')} />}
       </View>
       {hasZoneMismatch && (
         <Pill

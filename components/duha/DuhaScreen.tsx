@@ -14,6 +14,7 @@ import { DuhaReminders } from './DuhaReminders';
 import { DuhaSummary } from './DuhaSummary';
 import { DuhaTable } from './DuhaTable';
 import { DuhaTimes } from './DuhaTimes';
+import { HighLatitudeNotice } from './HighLatitudeNotice';
 import { TimeExplanations } from './TimeExplanations';
 
 export function DuhaScreen() {
@@ -29,6 +30,7 @@ export function DuhaScreen() {
           <Pane>
             <DuhaHero />
             <SunChartCard day={day} />
+            <HighLatitudeNotice day={day} />
           </Pane>
           <Pane>
             <DuhaTimes day={day} />

@@ -6,6 +6,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
 import { SheetRow } from '@/components/ui/SheetRow';
 import { Text } from '@/components/ui/Text';
+import { getDahwaKubra } from '@/lib/domain/duha/dahwa-kubra';
 import { hasDuhaWindow, listMorningEvents, type MorningEvent } from '@/lib/domain/duha/morning';
 import { type DayTimes, ZAWAL_DURATION_MIN } from '@/lib/domain/prayer/day-times';
 import { useFormatter } from '@/lib/hooks/use-formatter';
@@ -27,11 +28,13 @@ function useExplanations(day: DayTimes): Record<MorningEvent['kind'], string> {
   const { formatTime, formatDuration } = useFormatter();
   const { fajr, sunrise, ishraqStart, chashtStart, dhuhr, sunset } = day.shown;
   const dayDuration = formatDuration(sunset - sunrise);
+  const chashtKey = chashtStart > ishraqStart ? 'chasht' : 'chashtWithIshraq';
+  const dahwaKubraKey = getDahwaKubra(day).isBeforeSunrise ? 'dahwaKubraBeforeSunrise' : 'dahwaKubra';
   return {
     sunrise: t('duha.explanations.sunrise'),
     ishraq: t('duha.explanations.ishraq', { wait: formatDuration(ishraqStart - sunrise) }),
-    chasht: t(`duha.explanations.${chashtStart > ishraqStart ? 'chasht' : 'chashtWithIshraq'}`, { dayDuration }),
-    dahwaKubra: t('duha.explanations.dahwaKubra', {
+    chasht: t(`duha.explanations.${chashtKey}`, { dayDuration }),
+    dahwaKubra: t(`duha.explanations.${dahwaKubraKey}`, {
       dawn: formatTime(fajr, 'fajr'),
       sunset: formatTime(sunset, 'sunset'),
     }),

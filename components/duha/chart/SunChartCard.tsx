@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { getDahwaKubra } from '@/lib/domain/duha/dahwa-kubra';
 import { usesFallbackLatitude } from '@/lib/domain/duha/morning';
 import { createSunChart } from '@/lib/domain/duha/sun-chart';
 import { getSunStatus } from '@/lib/domain/duha/sun-status';
@@ -42,10 +42,9 @@ export function SunChartCard({ day }: { day: DayTimes }) {
   const [width, setWidth] = useState(0);
   const chart = useMemo(() => (width > 0 ? createSunChart(day, width, skyHeight) : null), [day, width, skyHeight]);
 
-  const isApproximate = usesFallbackLatitude(day);
   const sunStatus = getSunStatus(day, now);
   const noonStatus = getSunStatus(day, day.exact.dhuhr);
-  const sunName = t(isApproximate ? 'duha.chart.referenceSun' : 'duha.chart.sun');
+  const sunName = t(usesFallbackLatitude(day) ? 'duha.chart.referenceSun' : 'duha.chart.sun');
   const sunLabel = t(`duha.chart.positions.${sunStatus.position}`, { sun: sunName, degrees: sunStatus.degrees });
   const title = t(isToday ? 'duha.chart.today' : 'duha.chart.tomorrow');
 
@@ -76,14 +75,10 @@ export function SunChartCard({ day }: { day: DayTimes }) {
         </View>
         <View className="flex-row flex-wrap gap-x-4">
           <LegendItem variant="forbidden" label={t('duha.noPrayer')} />
-          <LegendItem variant="dahwaKubra" label={`${t('duha.dahwaKubra')} ${dahwaKubraTime}`} />
+          {!getDahwaKubra(day).isBeforeSunrise && (
+            <LegendItem variant="dahwaKubra" label={`${t('duha.dahwaKubra')} ${dahwaKubraTime}`} />
+          )}
         </View>
-        {isApproximate && (
-          <Notice
-            message={t('duha.chart.fallbackLatitude', { latitude: Math.abs(day.sunCoordinates.lat) })}
-            className="my-1.5"
-          />
-        )}
       </View>
     </Card>
   );

@@ -2,12 +2,14 @@ import type { DayTimes } from '../prayer/day-times';
 import { floorToMinute, type Instant } from '../time/instant';
 
 export interface DahwaKubra {
-  /** Precedes sunrise on a day whose morning twilight is longer than its daylight. */
   at: Instant;
   isApproximate: boolean;
+  /** True on a day whose morning twilight is longer than its daylight. */
+  isBeforeSunrise: boolean;
 }
 
 /** The midpoint of true dawn and sunset. Rounded down, because it is a deadline both for prayer and for a fast. */
-export function getDahwaKubra({ exact, approximate }: DayTimes): DahwaKubra {
-  return { at: floorToMinute((exact.fajr + exact.sunset) / 2), isApproximate: approximate.includes('fajr') };
+export function getDahwaKubra({ exact, shown, approximate }: DayTimes): DahwaKubra {
+  const at = floorToMinute((exact.fajr + exact.sunset) / 2);
+  return { at, isApproximate: approximate.includes('fajr'), isBeforeSunrise: at < shown.sunrise };
 }

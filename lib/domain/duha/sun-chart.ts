@@ -11,7 +11,7 @@ export const MIN_FORBIDDEN_WIDTH = 12;
 const SIDE_PADDING = 26;
 /** Reserved above the highest possible curve, for the sun and its label. */
 const TOP_PADDING = 62;
-const MIN_PEAK_HEIGHT_FRACTION = 0.14;
+const ZENITH_ALTITUDE = 90;
 const SAMPLES_PER_SEGMENT = 24;
 const LABEL_MARGIN = 8;
 const SUN_LABEL_OFFSET = 28;
@@ -68,7 +68,7 @@ function createTimeScale({ shown }: DayTimes, width: number): (instant: Instant)
 function createAltitudeScale(day: DayTimes, horizonY: number): (altitude: number) => number {
   const horizonAltitude = getHorizonAltitude(day);
   const altitudeRange = getSunAltitude(day.exact.dhuhr, day.sunCoordinates) - horizonAltitude;
-  const heightFraction = interpolate(MIN_PEAK_HEIGHT_FRACTION, 1, Math.sqrt(altitudeRange / (90 - horizonAltitude)));
+  const heightFraction = Math.sqrt(altitudeRange / (ZENITH_ALTITUDE - horizonAltitude));
   const peakY = interpolate(horizonY, TOP_PADDING, heightFraction);
   return (altitude) => interpolate(horizonY, peakY, (altitude - horizonAltitude) / altitudeRange);
 }
@@ -77,7 +77,7 @@ export function createSunChart(day: DayTimes, width: number, horizonY: number): 
   const { sunrise, ishraqStart, zawalStart, dhuhr } = day.shown;
   const getX = createTimeScale(day, width);
   const getY = createAltitudeScale(day, horizonY);
-  const dahwaKubra = getDahwaKubra(day).at;
+  const dahwaKubra = getDahwaKubra(day);
   const paddingDurationMs = ((dhuhr - sunrise) * SIDE_PADDING) / (width - 2 * SIDE_PADDING);
 
   function getPoint(instant: Instant): Point {
@@ -102,7 +102,7 @@ export function createSunChart(day: DayTimes, width: number, horizonY: number): 
       ? { left: getX(ishraqStart), right: getX(zawalStart), durationMs: zawalStart - ishraqStart }
       : null,
     afternoonCurve: sampleCurve(dhuhr, dhuhr + paddingDurationMs),
-    dahwaKubra: dahwaKubra >= sunrise ? getPoint(dahwaKubra) : null,
+    dahwaKubra: dahwaKubra.isBeforeSunrise ? null : getPoint(dahwaKubra.at),
     getPoint,
   };
 }

@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 
 import { Section } from '@/components/ui/Section';
 import { Table, type TableColumn, TableHead, TableRow } from '@/components/ui/Table';
@@ -12,50 +13,84 @@ import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useTimetable, useToday } from '@/lib/hooks/use-timetable';
 
 const DAY_COUNT = 30;
-const COLUMN_FIELDS = ['ishraqStart', 'chashtStart', 'zawalStart'] as const;
-/** At a font scale of 1. Larger text scrolls the table sideways instead of breaking a time across lines. */
-const MIN_TABLE_WIDTH = 208;
+/** The width that four columns need, as a multiple of the body text's line height. */
+const MIN_WIDTH_IN_LINE_HEIGHTS = 12;
+const TIME_COLUMNS = [
+  { event: 'ishraq', field: 'ishraqStart', titleKey: 'times.names.ishraq' },
+  { event: 'chasht', field: 'chashtStart', titleKey: 'times.names.chasht' },
+  { event: 'duhaEnd', field: 'zawalStart', titleKey: 'duha.times.end' },
+] as const;
+
+interface DayRowProps {
+  day: DayTimes;
+  rowIndex: number;
+  columns: TableColumn[];
+  isToday: boolean;
+  /** Puts the date on a line of its own, above the times. */
+  isStacked: boolean;
+}
+
+function DayRow({ day, rowIndex, columns, isToday, isStacked }: DayRowProps) {
+  const { t } = useTranslation();
+  const { getEventName, formatClock, formatDayTime, formatShortDate } = useFormatter();
+  const date = isToday ? t('common.today') : formatShortDate(day.date);
+  const dateCell = usesFallbackLatitude(day) ? t('duha.table.approximateDate', { date }) : date;
+  const timeCells = TIME_COLUMNS.map(({ field }) =>
+    hasDuhaWindow(day) ? formatClock(day.shown[field]) : t('duha.table.noTime'),
+  );
+  // Screen readers on phones do not announce column headers, so the row's label names each value.
+  const timesLabel = hasDuhaWindow(day)
+    ? TIME_COLUMNS.map(({ event }) => `${getEventName(event)} ${formatDayTime(day, event)}`).join(', ')
+    : t('duha.hints.noWindow');
+
+  return (
+    <TableRow
+      accessible
+      aria-label={`${date}: ${timesLabel}`}
+      columns={columns}
+      header={isStacked && <Text tone="muted">{dateCell}</Text>}
+      cells={isStacked ? timeCells : [dateCell, ...timeCells]}
+      rowIndex={rowIndex}
+      isHighlighted={isToday}
+    />
+  );
+}
 
 export function DuhaTable({ firstDate }: { firstDate: CivilDate }) {
   const { t } = useTranslation();
-  const { getEventName, formatClock, formatShortDate } = useFormatter();
-  const { fontScale } = useWindowDimensions();
   const timetable = useTimetable();
   const today = useToday();
+  const [isStacked, setIsStacked] = useState(false);
   const days = createRange(firstDate, DAY_COUNT).map((date) => timetable.getDay(date));
   const title = t('duha.table.title', { dayCount: DAY_COUNT });
-  const columns: TableColumn[] = [
-    { title: t('duha.table.date'), flex: 1.8, isLeftAligned: true },
-    { title: getEventName('ishraq') },
-    { title: getEventName('chasht') },
-    { title: t('duha.times.end') },
-  ];
+  const dateColumn = { title: t('duha.table.date'), flex: 1.8, isLeftAligned: true };
+  const timeColumns = TIME_COLUMNS.map(({ titleKey }) => ({ title: t(titleKey) }));
+  const columns = isStacked ? timeColumns : [dateColumn, ...timeColumns];
 
-  function formatCells(day: DayTimes): string[] {
-    const date = day.date === today ? t('common.today') : formatShortDate(day.date);
-    const times = COLUMN_FIELDS.map((field) =>
-      hasDuhaWindow(day) ? formatClock(day.shown[field]) : t('duha.table.noTime'),
-    );
-    return [usesFallbackLatitude(day) ? t('duha.table.approximateDate', { date }) : date, ...times];
+  /** `layout` is that of a blank full-width line of text, so it follows both the pane's width and the font scale. */
+  function updateStacking({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setIsStacked(layout.width < layout.height * MIN_WIDTH_IN_LINE_HEIGHTS);
   }
 
   return (
     <Section title={title}>
+      <View aria-hidden className="pointer-events-none absolute w-full" onLayout={updateStacking}>
+        <Text>&nbsp;</Text>
+      </View>
       {days.some(usesFallbackLatitude) && <Text tone="muted">{t('duha.table.approximateNote')}</Text>}
-      <ScrollView horizontal tabIndex={0} contentContainerClassName="grow">
-        <Table aria-label={title} className="w-[13rem] grow" style={{ minWidth: MIN_TABLE_WIDTH * fontScale }}>
-          <TableHead columns={columns} />
-          {days.map((day, index) => (
-            <TableRow
-              key={day.date}
-              columns={columns}
-              cells={formatCells(day)}
-              rowIndex={index}
-              isHighlighted={day.date === today}
-            />
-          ))}
-        </Table>
-      </ScrollView>
+      <Table aria-label={title}>
+        <TableHead columns={columns} />
+        {days.map((day, index) => (
+          <DayRow
+            key={day.date}
+            day={day}
+            rowIndex={index}
+            columns={columns}
+            isToday={day.date === today}
+            isStacked={isStacked}
+          />
+        ))}
+      </Table>
     </Section>
   );
 }

@@ -15,11 +15,12 @@ const BAND_GAP = 2;
 const BAND_HEIGHT = 28;
 const NAME_TOP = 12;
 const TIME_TOP = 43;
-const BRACKET_TOP = 66;
+const BRACKET_TOP = 67;
+const BRACKET_BOTTOM = 73;
 const DURATION_TOP = 78;
 const NAME_WIDTH = 50;
-const TIME_WIDTH = 84;
-const DURATION_WIDTH = 250;
+const TIME_WIDTH = 86;
+const DURATION_WIDTH = 184;
 
 function isPrayerSegment({ kind }: ChartSegment): boolean {
   return kind === 'ishraq' || kind === 'chasht';
@@ -70,7 +71,9 @@ export function GroundPanel({ chart: { width, segments, duhaWindow } }: { chart:
           {segmentsAfterSunrise.map(({ kind, left }) => (
             <Line key={kind} x1={left} x2={left} y1={BAND_TOP + BAND_HEIGHT} y2={TIME_TOP} />
           ))}
-          {duhaWindow && <Path d={`M${duhaWindow.left} ${BRACKET_TOP}q0 7 7 7H${duhaWindow.right - 7}q7 0 7-7`} />}
+          {duhaWindow && (
+            <Path d={`M${duhaWindow.left} ${BRACKET_TOP}V${BRACKET_BOTTOM}H${duhaWindow.right}V${BRACKET_TOP}`} />
+          )}
         </G>
       </Svg>
       <LabelRow

@@ -19,7 +19,7 @@ import { GROUND_HEIGHT, GroundPanel } from './GroundPanel';
 import { SkyPanel } from './SkyPanel';
 
 const PHONE_SKY_HEIGHT = 200;
-const TABLET_SKY_HEIGHT = 290;
+const TABLET_SKY_HEIGHT = 240;
 
 function LegendItem({ variant, label }: { variant: MarkerVariant; label: string }) {
   return (

@@ -7,6 +7,9 @@ import { CONTENT_DATABASE_PATH, CONTENT_MANIFEST_PATH, GENERATED_DIRECTORY, PROJ
 
 const INPUT_DIRECTORIES = ['assets/data', 'scripts/data', 'lib/domain'];
 
+/** The end of a page stays empty when the next row does not fit. With the default of 4096, that wastes 1.4 MB. */
+const PAGE_SIZE_BYTES = 16_384;
+
 function hashInputs(): string {
   const filePaths = INPUT_DIRECTORIES.flatMap((directory) =>
     readdirSync(path.join(PROJECT_ROOT, directory), { recursive: true, withFileTypes: true }),
@@ -32,7 +35,7 @@ async function writeDatabase(version: number): Promise<void> {
   const temporaryPath = `${CONTENT_DATABASE_PATH}.${process.pid}.tmp`;
   const database = new Database(temporaryPath);
   try {
-    database.exec('BEGIN');
+    database.exec(`PRAGMA page_size = ${PAGE_SIZE_BYTES}; BEGIN`);
     for (const writeTables of TABLE_WRITERS) writeTables(database);
     database.exec(`PRAGMA user_version = ${version}; COMMIT; VACUUM`);
     database.close();

@@ -2,7 +2,7 @@ import type { LocalizedText } from '@/lib/domain/text/language';
 
 import { groupBy } from './group-by';
 import { isCapital, readGeoNamesCities, type GeoNamesCity } from './places-geonames';
-import { splitAliases, type PlaceRecord } from './places-record';
+import { CITY_ID_PREFIX, splitAliases, type PlaceRecord } from './places-record';
 import { getCountryName, getRegionName, listCountryAliases } from './places-regions';
 import { findTimeZone } from './places-time-zones';
 import { readCsv } from './read-csv';
@@ -49,7 +49,8 @@ function toCityRecord(city: GeoNamesCity, { hasNamesake, isListedForCountry }: C
   const country = getCountryName(city.country);
   const countryNames = [country.en, country.bn, ...listCountryAliases(city.country)];
   return {
-    id: `city:${city.id}`,
+    id: `${CITY_ID_PREFIX}${city.id}`,
+    geoNamesId: Number(city.id),
     name: { bn: city.name, en: city.name },
     region: formatRegion(region, country, hasNamesake),
     country: city.country,
@@ -95,7 +96,7 @@ export function readWorldRecords(): PlaceRecord[] {
   const recordsById = new Map(records.map((record) => [record.id, record]));
 
   for (const [position, row] of readCsv<CityNameRow>('places/city-names.csv').entries()) {
-    const record = recordsById.get(`city:${row.geonames_id}`);
+    const record = recordsById.get(`${CITY_ID_PREFIX}${row.geonames_id}`);
     if (record?.country !== row.country) {
       throw new Error(`city-names.csv: no bundled city has geonames_id ${row.geonames_id} and country ${row.country}.`);
     }

@@ -1,12 +1,13 @@
 import type { Database } from 'node-sqlite3-wasm';
 
+import { encodeIndexText } from '@/lib/domain/search/index-text';
 import { splitFoldedWords } from '@/lib/domain/search/place-query';
 
 import { groupBy } from './group-by';
 import { insertRows } from './insert-rows';
 import { readBangladeshRecords } from './places-bangladesh';
 import { listKeyRows } from './places-keys';
-import type { PlaceRecord } from './places-record';
+import { CITY_ID_PREFIX, type PlaceRecord } from './places-record';
 import { toPortableTimeZoneId } from './places-time-zones';
 import { readWorldRecords } from './places-world';
 
@@ -22,11 +23,12 @@ const SCHEMA = `
     district TEXT,
     tz TEXT NOT NULL,
     boundary_tz TEXT, -- NULL if equal to tz.
-    qualifiers TEXT NOT NULL -- Folded words, each preceded by a space.
+    qualifiers TEXT NOT NULL -- Folded and encoded words, each preceded by a space.
   );
   CREATE TABLE places (
     id INTEGER PRIMARY KEY,
-    code TEXT NOT NULL, -- Place.id. Rows that lead to the same district share it.
+    code TEXT, -- Place.id, or NULL if geonames_id gives it. Rows that lead to the same district share it.
+    geonames_id INTEGER,
     name_en TEXT NOT NULL,
     name_bn TEXT, -- NULL if equal to name_en.
     region_id INTEGER NOT NULL REFERENCES place_regions,
@@ -49,7 +51,8 @@ const SCHEMA = `
     PRIMARY KEY (list_name, position)
   ) WITHOUT ROWID;
   CREATE VIEW place_details AS
-    SELECT places.id, code, name_en, coalesce(name_bn, name_en) AS name_bn, region_en, region_bn, country, district,
+    SELECT places.id, coalesce(code, '${CITY_ID_PREFIX}' || geonames_id) AS code,
+           name_en, coalesce(name_bn, name_en) AS name_bn, region_en, region_bn, country, district,
            CAST(scaled_lat AS REAL) / ${UNITS_PER_DEGREE} AS lat, CAST(scaled_lon AS REAL) / ${UNITS_PER_DEGREE} AS lon,
            tz, coalesce(boundary_tz, tz) AS boundary_tz, qualifiers, can_name_fix
     FROM places JOIN place_regions ON place_regions.id = region_id;
@@ -70,14 +73,15 @@ function toRegionRow({ region, country, district, tz, qualifiers }: PlaceRecord,
     district,
     tz: portableTimeZone,
     boundary_tz: tz === portableTimeZone ? null : tz,
-    qualifiers: ` ${[...qualifierWords].join(' ')}`,
+    qualifiers: encodeIndexText(` ${[...qualifierWords].join(' ')}`),
   };
 }
 
 function toPlaceRow(record: PlaceRecord, id: number, regionId: number) {
   return {
     id,
-    code: record.id,
+    code: record.geoNamesId === undefined ? record.id : null,
+    geonames_id: record.geoNamesId ?? null,
     name_en: record.name.en,
     name_bn: record.name.bn === record.name.en ? null : record.name.bn,
     region_id: regionId,

@@ -1,3 +1,4 @@
+import { encodeIndexText, getPrefixUpperBound } from '@/lib/domain/search/index-text';
 import {
   listPlaceLookups,
   MAX_PLACE_RESULTS,
@@ -9,14 +10,12 @@ import type { PlaceSearch } from '@/lib/ports/place-search';
 import { toPlace, type PlaceRow } from './place-rows';
 import type { ReadonlySqlDatabase } from './sql-database';
 
-/** Sorts after every character of a key, so `prefix + MAX_CHARACTER` bounds the keys that start with `prefix`. */
-const MAX_CHARACTER = '\uFFFD';
-
 function findRows(database: ReadonlySqlDatabase, { keyType, key, qualifierWords }: PlaceLookup): Promise<PlaceRow[]> {
   // The best matches of a short prefix are stored under the prefix itself. A qualifier may exclude all of those.
   const isPrecomputed = key.length <= SHORT_PREFIX_LENGTH && qualifierWords.length === 0;
-  const lastKey = isPrecomputed ? key : key + MAX_CHARACTER;
+  const lastKey = isPrecomputed ? key : getPrefixUpperBound(key);
   const qualifierConditions = qualifierWords.map(() => 'AND instr(qualifiers, ?) > 0').join(' ');
+  const qualifierPrefixes = qualifierWords.map((word) => encodeIndexText(` ${word}`));
 
   // With max(), SQLite takes a group's other columns from the row that has the maximum.
   return database.getAllAsync<PlaceRow>(
@@ -27,7 +26,7 @@ function findRows(database: ReadonlySqlDatabase, { keyType, key, qualifierWords 
      GROUP BY code
      ORDER BY score DESC, name_en
      LIMIT ?`,
-    [key, keyType, key, lastKey, key, ...qualifierWords.map((word) => ` ${word}`), MAX_PLACE_RESULTS],
+    [key, keyType, key, lastKey, key, ...qualifierPrefixes, MAX_PLACE_RESULTS],
   );
 }
 

@@ -3,7 +3,9 @@ import { parseQuranQuery, type SurahTerm } from '@/lib/domain/quran/query';
 import type { Revelation, Surah } from '@/lib/domain/quran/surah';
 import type { Verse, VerseRange } from '@/lib/domain/quran/verse';
 import { listWordVariants } from '@/lib/domain/quran/word-variants';
+import { encodeIndexText, getPrefixUpperBound } from '@/lib/domain/search/index-text';
 import { toPhoneticKey } from '@/lib/domain/search/phonetic';
+import { intersectPostingLists } from '@/lib/domain/search/posting-list';
 import {
   MAX_SURAH_RESULTS,
   MAX_VERSE_RESULTS,
@@ -33,6 +35,9 @@ interface ParaRow {
 }
 
 const SELECT_VERSES = 'SELECT surah, verse, arabic, bangla, sajda FROM verses';
+
+/** `verses.id` numbers the Quran's verses from 0. */
+const VERSE_ID_COUNT = 6236;
 
 /** A shorter phonetic key is a prefix of too many unrelated names, so it must match a whole name. */
 const MIN_PHONETIC_PREFIX_LENGTH = 4;
@@ -95,14 +100,22 @@ export function createQuranRepository(database: ReadonlySqlDatabase): QuranRepos
     return key === '' ? [] : matchSurahNames('phonetic', key.length < MIN_PHONETIC_PREFIX_LENGTH ? key : `${key}%`);
   }
 
-  function findVersesByWords(words: string[]): Promise<Verse[]> {
-    const variantGroups = words.map(listWordVariants);
-    const conditions = variantGroups.map(
-      (variants) => `(${variants.map(() => 'instr(search_words, ?)').join(' OR ')})`,
+  /** One posting list for each indexed word that starts with `foldedWord` or with one of its variants. */
+  async function findPostingLists(foldedWord: string): Promise<string[]> {
+    const prefixes = listWordVariants(foldedWord).map(encodeIndexText);
+    // A single row, because a short prefix matches hundreds of words.
+    const row = await database.getFirstAsync<{ lists: string | null }>(
+      `SELECT group_concat(verse_ids, ',') AS lists FROM verse_words
+       WHERE ${prefixes.map(() => 'word BETWEEN ? AND ?').join(' OR ')}`,
+      prefixes.flatMap((prefix) => [prefix, getPrefixUpperBound(prefix)]),
     );
-    const wordPrefixes = variantGroups.flat().map((variant) => ` ${variant}`);
-    const sql = `${SELECT_VERSES} WHERE ${conditions.join(' AND ')} ORDER BY surah, verse LIMIT ?`;
-    return database.getAllAsync<Verse>(sql, [...wordPrefixes, MAX_VERSE_RESULTS + 1]);
+    return row?.lists?.split(',') ?? [];
+  }
+
+  async function findVersesByWords(words: string[]): Promise<Verse[]> {
+    const listGroups = await Promise.all([...new Set(words)].map(findPostingLists));
+    const ids = intersectPostingLists(listGroups, VERSE_ID_COUNT).slice(0, MAX_VERSE_RESULTS + 1);
+    return database.getAllAsync<Verse>(`${SELECT_VERSES} WHERE id IN (${ids.map(() => '?').join()}) ORDER BY id`, ids);
   }
 
   async function search(text: string): Promise<QuranSearchResult> {

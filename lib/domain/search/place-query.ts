@@ -1,4 +1,5 @@
 import { foldText } from './fold';
+import { encodeIndexText } from './index-text';
 import { toPhoneticKey } from './phonetic';
 
 /** The values of `place_keys.key_type`. */
@@ -32,7 +33,7 @@ export function splitFoldedWords(text: string): string[] {
 /** Keys have no spaces, so that "নিউ ইয়র্ক" equals "নিউইয়র্ক". */
 export function toPlaceKey(name: string, keyType: PlaceKeyType): string {
   const words = keyType === PLACE_KEY_TYPES.phonetic ? toPhoneticKey(name) : foldText(name);
-  return words.replaceAll(' ', '');
+  return encodeIndexText(words.replaceAll(' ', ''));
 }
 
 /** The ways to read `query` as a name followed by a qualifier, longest name first. A comma fixes the boundary. */

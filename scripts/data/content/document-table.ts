@@ -13,7 +13,6 @@ const SEARCH_SCHEMA = `
     documentId TEXT NOT NULL,
     field TEXT NOT NULL,
     words TEXT NOT NULL,
-    stems TEXT NOT NULL,
     sounds TEXT NOT NULL,
     joinedSounds TEXT NOT NULL,
     keywordCount INTEGER NOT NULL

@@ -2,7 +2,10 @@ import type { Database } from 'node-sqlite3-wasm';
 
 import { formatVerseKey, type Sajda } from '@/lib/domain/quran/verse';
 import { foldText } from '@/lib/domain/search/fold';
+import { encodeIndexText } from '@/lib/domain/search/index-text';
+import { encodePostingList } from '@/lib/domain/search/posting-list';
 
+import { groupBy } from '../group-by';
 import { insertRows } from '../insert-rows';
 import { readCsv } from '../read-csv';
 import { applyErrata, ERRATA_FILE, type Erratum } from './errata';
@@ -14,14 +17,18 @@ const DISPUTED_SAJDA_KEY = '22:77';
 
 const SCHEMA = `
   CREATE TABLE verses (
+    id INTEGER PRIMARY KEY, -- In reading order.
     surah INTEGER NOT NULL,
     verse INTEGER NOT NULL,
     sajda TEXT,
-    search_words TEXT NOT NULL,
     arabic TEXT NOT NULL,
     bangla TEXT NOT NULL,
-    PRIMARY KEY (surah, verse)
+    UNIQUE (surah, verse)
   );
+  CREATE TABLE verse_words (
+    word TEXT PRIMARY KEY, -- A folded and encoded word of the translation.
+    verse_ids TEXT NOT NULL -- The output of encodePostingList.
+  ) WITHOUT ROWID;
 `;
 
 function getSajda(key: string, arabic: string): Sajda | null {
@@ -29,13 +36,18 @@ function getSajda(key: string, arabic: string): Sajda | null {
   return key === DISPUTED_SAJDA_KEY ? 'disputed' : 'wajib';
 }
 
-/** The distinct folded words, each preceded by a space. A prefix of another word is redundant in a prefix search. */
-function toSearchWords(translation: string): string {
+/** The distinct folded words. A prefix of another word is redundant in a prefix search. */
+function listSearchWords(translation: string): string[] {
   const words = [...new Set(foldText(translation).split(' '))];
-  return words
-    .filter((word) => !words.some((other) => other !== word && other.startsWith(word)))
-    .map((word) => ` ${word}`)
-    .join('');
+  return words.filter((word) => !words.some((other) => other !== word && other.startsWith(word)));
+}
+
+function listWordRows(verses: { id: number; bangla: string }[]) {
+  const occurrences = verses.flatMap(({ id, bangla }) => listSearchWords(bangla).map((word) => ({ word, id })));
+  return groupBy(occurrences, ({ word }) => word).map((group) => ({
+    word: encodeIndexText(group[0].word),
+    verse_ids: encodePostingList(group.map(({ id }) => id)),
+  }));
 }
 
 export function writeVerseTable(database: Database): void {
@@ -46,17 +58,18 @@ export function writeVerseTable(database: Database): void {
     Object.fromEntries(sourceVerses.map((source) => [formatVerseKey(source), source.translation])),
     readCsv<Erratum>(ERRATA_FILE),
   );
-  const rows = sourceVerses.map((source) => {
+  const verseRows = sourceVerses.map((source, id) => {
     const key = formatVerseKey(source);
     return {
+      id,
       surah: source.surah,
       verse: source.verse,
       sajda: getSajda(key, source.text),
-      search_words: toSearchWords(translations[key]),
       arabic: mapArabic(source.text, source),
       bangla: translations[key],
     };
   });
   database.exec(SCHEMA);
-  insertRows(database, 'verses', rows);
+  insertRows(database, 'verses', verseRows);
+  insertRows(database, 'verse_words', listWordRows(verseRows));
 }

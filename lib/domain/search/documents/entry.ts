@@ -1,4 +1,5 @@
 import { foldText } from '../fold';
+import { encodeIndexText } from '../index-text';
 import { toPhoneticKey } from '../phonetic';
 import { listStems } from './stems';
 import { removeStopWords } from './stop-words';
@@ -9,10 +10,9 @@ export type SearchField = 'title' | 'alias' | 'summary' | 'recitation' | 'body';
 export interface SearchEntry {
   documentId: string;
   field: SearchField;
-  /** Folded, in their original order. */
+  /** Folded and encoded, in their original order. */
   words: string;
-  stems: string;
-  /** The phonetic keys of `stems`. */
+  /** The phonetic keys of the words and of their stems. */
   sounds: string;
   /** The output of `joinSounds` from each word onward. Empty for prose. */
   joinedSounds: string;
@@ -41,8 +41,7 @@ export function createSearchEntry(documentId: string, field: SearchField, text: 
   return {
     documentId,
     field,
-    words: ` ${words.join(' ')} `,
-    stems: joinDistinct(stems),
+    words: encodeIndexText(` ${words.join(' ')} `),
     sounds: joinDistinct(stems.map(toPhoneticKey)),
     joinedSounds: isProse ? '' : joinDistinct(words.map((_, index) => joinSounds(words.slice(index)))),
     keywordCount: removeStopWords(words).length,

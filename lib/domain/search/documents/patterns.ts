@@ -1,16 +1,10 @@
+import { encodeIndexText } from '../index-text';
 import { toPhoneticKey } from '../phonetic';
-import { joinSounds, type SearchEntry } from './entry';
-import { listStems } from './stems';
+import { matchPatterns, type Corpus, type MatchQualities, type Pattern, type SearchForm } from './corpus';
+import { joinSounds } from './entry';
+import { listStems, listSuffixes } from './stems';
 import { removeStopWords } from './stop-words';
 import { listSynonyms, listSynonymsBySound } from './synonyms';
-
-/** Matches a `SearchEntry` whose `form` contains `substring`. */
-export interface Pattern {
-  form: 'words' | 'stems' | 'sounds' | 'joinedSounds';
-  substring: string;
-  /** From 0 to 1: how likely it is that a match is the intended word. */
-  quality: number;
-}
 
 const QUALITY = {
   word: 1,
@@ -34,20 +28,28 @@ const MIN_JOINED_SOUNDS_LENGTH = 5;
 const LATIN_PATTERN = /^[a-z]/;
 const ARABIC_PATTERN = /^[\u0600-\u06FF]/;
 
-function createWholeWordPatterns(form: Pattern['form'], words: string[], quality: number): Pattern[] {
-  return words.map((word) => ({ form, substring: ` ${word} `, quality }));
+function createPrefixPattern(form: SearchForm, prefix: string, quality: number): Pattern {
+  return { form, term: encodeIndexText(prefix), isAnchored: true, endings: [''], quality };
+}
+
+function createWholeWordPattern(form: SearchForm, word: string, quality: number): Pattern {
+  return { ...createPrefixPattern(form, word, quality), endings: [' '] };
+}
+
+function createStemPattern(stem: string, quality: number): Pattern {
+  const endings = listSuffixes(stem).map((suffix) => encodeIndexText(`${suffix} `));
+  return { ...createPrefixPattern('words', stem, quality), endings };
 }
 
 function listSpellingPatterns(word: string): Pattern[] {
   const stems = listStems(word);
-  // Arabic joins its article, conjunctions and prepositions to the start of a word.
-  const partialWord = ARABIC_PATTERN.test(word) ? word : ` ${word}`;
   const partialQuality = word.length >= MIN_PREFIX_LENGTH ? QUALITY.prefix : QUALITY.shortPrefix;
   return [
-    ...createWholeWordPatterns('words', [word], QUALITY.word),
-    ...createWholeWordPatterns('stems', stems, QUALITY.stem),
-    ...createWholeWordPatterns('stems', listSynonyms(stems), QUALITY.synonym),
-    { form: 'words', substring: partialWord, quality: partialQuality },
+    createWholeWordPattern('words', word, QUALITY.word),
+    ...stems.map((stem) => createStemPattern(stem, QUALITY.stem)),
+    ...listSynonyms(stems).map((synonym) => createStemPattern(synonym, QUALITY.synonym)),
+    // Arabic joins its article, conjunctions and prepositions to the start of a word.
+    { ...createPrefixPattern('words', word, partialQuality), isAnchored: !ARABIC_PATTERN.test(word) },
   ];
 }
 
@@ -60,41 +62,34 @@ function listSoundPatterns(word: string): Pattern[] {
     .filter((key) => key.length >= MIN_SOUND_LENGTH);
   const synonyms = listSynonymsBySound(stemKeys.filter((key) => key.length >= MIN_SYNONYM_SOUND_LENGTH));
   const patterns = [
-    ...createWholeWordPatterns('sounds', [wordKey], QUALITY.sound),
-    ...createWholeWordPatterns('sounds', stemKeys, QUALITY.stemSound),
-    ...createWholeWordPatterns('stems', synonyms, QUALITY.synonymSound),
+    createWholeWordPattern('sounds', wordKey, QUALITY.sound),
+    ...stemKeys.map((key) => createWholeWordPattern('sounds', key, QUALITY.stemSound)),
+    ...synonyms.map((synonym) => createStemPattern(synonym, QUALITY.synonymSound)),
   ];
   if (wordKey.length >= MIN_SOUND_PREFIX_LENGTH) {
-    patterns.push({ form: 'sounds', substring: ` ${wordKey}`, quality: QUALITY.partialSound });
+    patterns.push(createPrefixPattern('sounds', wordKey, QUALITY.partialSound));
   }
   return patterns;
-}
-
-/** Returns 0 if no pattern matches. */
-export function getMatchQuality(patterns: Pattern[], entry: SearchEntry): number {
-  let bestQuality = 0;
-  for (const { form, substring, quality } of patterns) {
-    if (quality > bestQuality && entry[form].includes(substring)) bestQuality = quality;
-  }
-  return bestQuality;
 }
 
 /** A Latin word may be romanised Bangla, so it always matches by sound. Any other does so only if misspelt. */
-export function listWordPatterns(foldedWord: string, entries: SearchEntry[]): Pattern[] {
-  const patterns = listSpellingPatterns(foldedWord);
-  const matchesBySound =
-    LATIN_PATTERN.test(foldedWord) || entries.every((entry) => getMatchQuality(patterns, entry) === 0);
-  return matchesBySound ? [...patterns, ...listSoundPatterns(foldedWord)] : patterns;
+export function matchWord(corpus: Corpus, foldedWord: string): MatchQualities {
+  const spellingPatterns = listSpellingPatterns(foldedWord);
+  if (LATIN_PATTERN.test(foldedWord)) {
+    return matchPatterns(corpus, [...spellingPatterns, ...listSoundPatterns(foldedWord)]);
+  }
+  const spellingMatches = matchPatterns(corpus, spellingPatterns);
+  return spellingMatches.size > 0 ? spellingMatches : matchPatterns(corpus, listSoundPatterns(foldedWord));
 }
 
-export function listPhrasePatterns(foldedWords: string[]): Pattern[] {
+export function matchPhrase(corpus: Corpus, foldedWords: string[]): MatchQualities {
   const patterns: Pattern[] = [];
   if (foldedWords.length > 1) {
-    patterns.push({ form: 'words', substring: ` ${foldedWords.join(' ')}`, quality: QUALITY.word });
+    patterns.push(createPrefixPattern('words', foldedWords.join(' '), QUALITY.word));
   }
   const joinedSounds = joinSounds(removeStopWords(foldedWords));
   if (joinedSounds.length >= MIN_JOINED_SOUNDS_LENGTH) {
-    patterns.push({ form: 'joinedSounds', substring: ` ${joinedSounds}`, quality: QUALITY.prefix });
+    patterns.push(createPrefixPattern('joinedSounds', joinedSounds, QUALITY.prefix));
   }
-  return patterns;
+  return matchPatterns(corpus, patterns);
 }

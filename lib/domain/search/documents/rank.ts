@@ -1,6 +1,7 @@
 import { foldText } from '../fold';
+import { createCorpus, type MatchQualities } from './corpus';
 import type { SearchEntry, SearchField } from './entry';
-import { getMatchQuality, listPhrasePatterns, listWordPatterns, type Pattern } from './patterns';
+import { matchPhrase, matchWord } from './patterns';
 import { removeStopWords } from './stop-words';
 
 const MAX_RESULTS = 50;
@@ -42,17 +43,16 @@ function getWeightedMean(values: number[], weights: number[]): number {
   return values.reduce((total, value, index) => total + value * weights[index], 0) / totalWeight;
 }
 
-function matchDocuments(keywordPatterns: Pattern[][], phrasePatterns: Pattern[], entries: SearchEntry[]) {
+function matchDocuments(keywordMatches: MatchQualities[], phraseMatches: MatchQualities, entries: SearchEntry[]) {
+  const entryIndexes = new Set([...keywordMatches, phraseMatches].flatMap((matches) => [...matches.keys()]));
   const documentsById = new Map<string, DocumentMatch>();
-  for (const entry of entries) {
-    const phraseQuality = getMatchQuality(phrasePatterns, entry);
-    const keywordQualities = keywordPatterns.map((patterns) =>
-      Math.max(phraseQuality, getMatchQuality(patterns, entry)),
-    );
-    if (keywordQualities.every((quality) => quality === 0)) continue;
+  for (const entryIndex of [...entryIndexes].sort((first, second) => first - second)) {
+    const entry = entries[entryIndex];
+    const phraseQuality = phraseMatches.get(entryIndex) ?? 0;
+    const keywordQualities = keywordMatches.map((matches) => Math.max(phraseQuality, matches.get(entryIndex) ?? 0));
 
     const id = entry.documentId;
-    const document = documentsById.get(id) ?? { id, entryMatches: [], keywordScores: keywordPatterns.map(() => 0) };
+    const document = documentsById.get(id) ?? { id, entryMatches: [], keywordScores: keywordMatches.map(() => 0) };
     document.entryMatches.push({ entry, keywordQualities, phraseQuality });
     document.keywordScores = document.keywordScores.map((score, index) =>
       Math.max(score, FIELD_WEIGHTS[entry.field] * keywordQualities[index]),
@@ -88,10 +88,11 @@ function scoreDocument({ entryMatches, keywordScores }: DocumentMatch, keywordWe
 /** Returns the ids of the documents that match `text`, best first. Ties keep the order of `entries`. */
 export function rankDocuments(text: string, entries: SearchEntry[]): string[] {
   const words = foldText(text).split(' ').filter(Boolean).slice(0, MAX_QUERY_WORDS);
-  const keywordPatterns = removeStopWords(words).map((keyword) => listWordPatterns(keyword, entries));
-  const documents = matchDocuments(keywordPatterns, listPhrasePatterns(words), entries);
+  const corpus = createCorpus(entries);
+  const keywordMatches = removeStopWords(words).map((keyword) => matchWord(corpus, keyword));
+  const documents = matchDocuments(keywordMatches, matchPhrase(corpus, words), entries);
   const documentCount = new Set(entries.map((entry) => entry.documentId)).size;
-  const keywordWeights = keywordPatterns.map((_, index) => getKeywordWeight(index, documents, documentCount));
+  const keywordWeights = keywordMatches.map((_, index) => getKeywordWeight(index, documents, documentCount));
   const results = documents
     .map((document) => ({ id: document.id, score: scoreDocument(document, keywordWeights) }))
     .sort((first, second) => second.score - first.score);

@@ -10,6 +10,11 @@ function getMinStemLength(word: string): number {
   return /^[a-z]/.test(word) ? 3 : 2;
 }
 
+/** The inverse of `listStems`: what may follow `stem` in a word that has it as a stem, starting with nothing. */
+export function listSuffixes(stem: string): string[] {
+  return stem.length >= getMinStemLength(stem) ? ['', ...SUFFIXES] : [''];
+}
+
 /** Returns `foldedWord`, then each stem that removing one inflectional suffix would leave. */
 export function listStems(foldedWord: string): string[] {
   const stems = SUFFIXES.filter((suffix) => foldedWord.endsWith(suffix))

@@ -4,5 +4,7 @@ import { getMinuteOfDay } from '@/lib/domain/time/time-zone';
 /** HH:mm on the 24-hour clock of `tz`. */
 export function formatClockTime(instant: Instant, tz: string): string {
   const minuteOfDay = getMinuteOfDay(instant, tz);
-  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60].map((part) => String(part).padStart(2, '0')).join(':');
+  const hours = String(Math.floor(minuteOfDay / 60)).padStart(2, '0');
+  const minutes = String(minuteOfDay % 60).padStart(2, '0');
+  return `${hours}:${minutes}`;
 }

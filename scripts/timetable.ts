@@ -80,7 +80,7 @@ runScript(async () => {
   }
 
   const { place, settings, firstDate, dayCount, isJson } = parseTimetableOptions(args);
-  const district = place.district === null ? null : (readDistrictData().get(place.district) ?? null);
+  const district = place.district === null ? null : (readDistrictData(place.district).get(place.district) ?? null);
   const timetable = createTimetable({ place, settings, district });
   const dates = Array.from({ length: dayCount }, (_, index) => firstDate + index);
   console.log(isJson ? formatJson(timetable, dates) : formatTable(timetable, dates));

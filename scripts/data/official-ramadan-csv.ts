@@ -46,6 +46,9 @@ const COLUMNS_BY_HEADER_KEY = new Map(
 
 /** The column name of each cell, or null if `record` is not a header row. */
 function parseHeader(record: string[]): (string | undefined)[] | null {
+  // Data rows are mostly numbers, so this rejects them without folding each cell.
+  if (record.filter((cell) => /\p{L}/u.test(cell)).length < Object.keys(COLUMN_NAMES).length) return null;
+
   const columns = record.map((cell) => COLUMNS_BY_HEADER_KEY.get(toHeaderKey(cell)));
   const hasEachColumnOnce = Object.keys(COLUMN_NAMES).every(
     (name) => columns.filter((column) => column === name).length === 1,

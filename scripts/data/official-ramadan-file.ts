@@ -3,7 +3,8 @@ import type { OfficialRamadanRow } from '@/lib/domain/fasting/district-data';
 import { parseWholeNumber } from '@/lib/domain/text/digits';
 import { type CivilDate, formatIsoDate } from '@/lib/domain/time/civil-date';
 
-import { parseSheetRecords } from './official-ramadan-csv';
+import { findDistrict } from './district-lookup';
+import { parseSheetRecords, type SheetRecord } from './official-ramadan-csv';
 import { parseSheetRow, type SheetRow } from './official-ramadan-row';
 
 const MIN_RAMADAN_DAYS = 29;
@@ -21,10 +22,20 @@ function assertNoErrors(errors: string[]): void {
   throw new Error(lines.join('\n'));
 }
 
-function parseRows(text: string, tableStart: CivilDate): SheetRow[] {
+/** Keeps the records of an unknown district name, which may be a misspelling of this one. */
+function omitOtherDistricts(records: SheetRecord[], districtId: string): SheetRecord[] {
+  const names = [...new Set(records.map(({ cells }) => cells.district))];
+  const keptNames = names.filter((name) => {
+    const place = findDistrict(name);
+    return place === null || place.district === districtId;
+  });
+  return records.filter(({ cells }) => keptNames.includes(cells.district));
+}
+
+function parseRows(records: SheetRecord[], tableStart: CivilDate): SheetRow[] {
   const rows: SheetRow[] = [];
   const errors: string[] = [];
-  for (const record of parseSheetRecords(text)) {
+  for (const record of records) {
     try {
       rows.push(parseSheetRow(record, tableStart));
     } catch (error) {
@@ -32,7 +43,6 @@ function parseRows(text: string, tableStart: CivilDate): SheetRow[] {
     }
   }
   assertNoErrors(errors);
-  if (rows.length === 0) throw new Error('no rows follow the header');
   return rows;
 }
 
@@ -65,8 +75,11 @@ function findDateErrors([first, ...others]: SheetRow[]): string[] {
   });
 }
 
-/** Parses and validates one year's file. Throws an error that names `fileName` and each invalid line. */
-export function parseOfficialRamadanFile(fileName: string, text: string): DistrictRamadanRow[] {
+/**
+ * Parses and validates one year's file. Throws an error that names `fileName` and each invalid line.
+ * With `districtId`, the rows of the other districts are skipped.
+ */
+export function parseOfficialRamadanFile(fileName: string, text: string, districtId?: string): DistrictRamadanRow[] {
   const hijriYear = parseWholeNumber(fileName.replace(/\.csv$/i, ''));
   const tableStart = hijriYear === null ? null : fromHijriDate({ year: hijriYear, month: RAMADAN_MONTH, day: 1 }, 0);
   if (hijriYear === null || tableStart === null) {
@@ -74,7 +87,9 @@ export function parseOfficialRamadanFile(fileName: string, text: string): Distri
   }
 
   try {
-    const rows = parseRows(text, tableStart);
+    const records = parseSheetRecords(text);
+    if (records.length === 0) throw new Error('no rows follow the header');
+    const rows = parseRows(districtId ? omitOtherDistricts(records, districtId) : records, tableStart);
     assertNoErrors([...findDayErrors(rows), ...findDateErrors(rows)]);
     return rows.map(({ lineNumber, ...row }) => ({ hijriYear, ...row })).sort((a, b) => a.date - b.date);
   } catch (error) {

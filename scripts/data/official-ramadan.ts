@@ -8,13 +8,13 @@ import { type DistrictRamadanRow, parseOfficialRamadanFile } from './official-ra
 
 const RAMADAN_DIRECTORY = path.join(DATA_DIRECTORY, 'ramadan');
 
-/** The validated rows of every published year. */
-export function readOfficialRamadanRows(): DistrictRamadanRow[] {
+/** The validated rows of every published year, for `districtId` or else for all districts. */
+export function readOfficialRamadanRows(districtId?: string): DistrictRamadanRow[] {
   return readdirSync(RAMADAN_DIRECTORY)
     .filter((fileName) => /\.csv$/i.test(fileName))
     .sort()
     .flatMap((fileName) =>
-      parseOfficialRamadanFile(fileName, readFileSync(path.join(RAMADAN_DIRECTORY, fileName), 'utf8')),
+      parseOfficialRamadanFile(fileName, readFileSync(path.join(RAMADAN_DIRECTORY, fileName), 'utf8'), districtId),
     );
 }
 

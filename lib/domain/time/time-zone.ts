@@ -94,7 +94,8 @@ export function getCivilDate(instant: Instant, tz: string): CivilDate {
 
 /** The wall-clock time as whole minutes after midnight, 0 to 1439. */
 export function getMinuteOfDay(instant: Instant, tz: string): number {
-  return getLocalEpochMinute(instant, tz) - getCivilDate(instant, tz) * MINUTES_PER_DAY;
+  const epochMinute = getLocalEpochMinute(instant, tz);
+  return epochMinute - Math.floor(epochMinute / MINUTES_PER_DAY) * MINUTES_PER_DAY;
 }
 
 /**

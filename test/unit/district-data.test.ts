@@ -1,0 +1,5 @@
+import { readDistrictData } from '@/scripts/data/district-data';
+
+test('reading one district gives the same data as reading all of them', () => {
+  expect([...readDistrictData('rangpur').values()]).toEqual([readDistrictData().get('rangpur')]);
+});

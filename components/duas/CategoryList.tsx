@@ -1,5 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -39,15 +38,13 @@ interface CategoryListProps {
   rows: CategoryRow[];
   note: LocalizedText | null;
   initialIndex: number;
-  ref: Ref<FlashListRef<CategoryRow>>;
 }
 
-export function CategoryList({ rows, note, initialIndex, ref }: CategoryListProps) {
+export function CategoryList({ rows, note, initialIndex }: CategoryListProps) {
   const [language] = useSetting('language');
   const contentStyle = useContentStyle();
   return (
     <FlashList
-      ref={ref}
       data={rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}

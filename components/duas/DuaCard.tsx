@@ -35,7 +35,9 @@ export function DuaCard({ entry, number }: DuaCardProps) {
         <Text variant="large" weight="semibold">
           {entry.dua.title[language]}
         </Text>
-        <Text tone="muted">{entry.dua.excerpt}</Text>
+        <Text tone="muted" numberOfLines={2}>
+          {entry.dua.excerpt}
+        </Text>
       </View>
     </Touchable>
   );

@@ -1,7 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
-import { useRef } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContentsButton } from '@/components/reader/ContentsButton';
@@ -9,7 +8,7 @@ import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { StackScreen } from '@/components/shell/Screen';
 import { QueryView } from '@/components/ui/QueryView';
 import { DUA_CATEGORY_IDS } from '@/lib/domain/duas/category';
-import { type CategoryRow, findHeadingIndex, listCategoryRows } from '@/lib/domain/duas/dua-list';
+import { findHeadingIndex, listCategoryRows } from '@/lib/domain/duas/dua-list';
 import { useServices } from '@/lib/hooks/use-services';
 import { useSetting } from '@/lib/hooks/use-store';
 
@@ -30,7 +29,7 @@ export function DuaCategoryScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ category: string; group?: string }>();
   const [language] = useSetting('language');
-  const listRef = useRef<FlashListRef<CategoryRow>>(null);
+  const [jumpCount, setJumpCount] = useState(0);
   const categoryQuery = useCategory(params.category);
   const { groups = [], rows = [], note = null } = categoryQuery.data ?? {};
 
@@ -39,22 +38,26 @@ export function DuaCategoryScreen() {
   const isUnknownGroup = categoryQuery.isSuccess && initialIndex === -1;
   if (!categoryId || isUnknownGroup) return <NotFoundScreen />;
 
-  function scrollToGroup(groupIndex: number): void {
-    listRef.current?.scrollToIndex({ index: findHeadingIndex(rows, groups[groupIndex].id) });
+  /** Remounts the list at the group, because `scrollToIndex` misses its target across rows that are not yet measured. */
+  function jumpToGroup(groupIndex: number): void {
+    router.setParams({ group: groups[groupIndex].id });
+    setJumpCount(jumpCount + 1);
   }
 
   const topicsButton = categoryQuery.isSuccess && (
     <ContentsButton
       label={t('duas.topics')}
       headings={groups.map(({ title }) => title[language])}
-      onSelect={scrollToGroup}
+      onSelect={jumpToGroup}
     />
   );
 
   return (
     <StackScreen title={t(`duas.categories.${categoryId}.title`)} actions={topicsButton}>
       <QueryView query={categoryQuery}>
-        {() => <CategoryList key={initialIndex} ref={listRef} rows={rows} note={note} initialIndex={initialIndex} />}
+        {() => (
+          <CategoryList key={`${initialIndex}:${jumpCount}`} rows={rows} note={note} initialIndex={initialIndex} />
+        )}
       </QueryView>
     </StackScreen>
   );

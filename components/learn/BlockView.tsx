@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-
+import { ReaderNote } from '@/components/reader/ReaderNote';
 import { ReaderText } from '@/components/reader/ReaderText';
 import type { ArticleBlock } from '@/lib/domain/articles/block';
 import type { Language } from '@/lib/domain/text/language';
@@ -14,11 +13,7 @@ export function BlockView({ block, bodyLanguage }: { block: ArticleBlock; bodyLa
     case 'paragraph':
       return <ReaderText>{block.text}</ReaderText>;
     case 'note':
-      return (
-        <View role="note" className="rounded-xl bg-accent-tint p-3">
-          <ReaderText variant="large">{block.text}</ReaderText>
-        </View>
-      );
+      return <ReaderNote text={block.text} />;
     case 'steps':
       return <StepList items={block.items} language={bodyLanguage} />;
     case 'bullets':

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import type { Dua, DuaPart } from '@/lib/domain/duas/dua';
+import { attachVerseNumbers } from '@/lib/domain/duas/line-breaks';
 import { useSetting } from '@/lib/hooks/use-store';
 
+import { ReaderNote } from './ReaderNote';
 import { ArabicText, ReaderText } from './ReaderText';
 import { SourceList } from './SourceList';
 
@@ -26,7 +27,7 @@ function DuaPartView({ part, action }: { part: DuaPart; action: ReactNode }) {
         </View>
       )}
       <View className="rounded-xl bg-inset px-3 py-2">
-        <ArabicText>{part.arabic}</ArabicText>
+        <ArabicText>{attachVerseNumbers(part.arabic)}</ArabicText>
       </View>
       {TEXT_FIELDS.map((field) => (
         <View key={field}>
@@ -56,7 +57,7 @@ export function DuaView({ dua, renderPartAction }: DuaViewProps) {
       {dua.parts.map((part, index) => (
         <DuaPartView key={index} part={part} action={renderPartAction?.(part)} />
       ))}
-      {dua.note && <Notice message={dua.note[language]} />}
+      {dua.note && <ReaderNote text={dua.note[language]} />}
       <SourceList sources={dua.sources} />
     </View>
   );

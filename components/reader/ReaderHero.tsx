@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { HeroCard } from '@/components/ui/HeroCard';
 import type { IconName } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
-import { Text } from '@/components/ui/Text';
 
 import { ReaderText } from './ReaderText';
 
@@ -20,9 +19,9 @@ export function ReaderHero({ icon, label, title, description }: ReaderHeroProps)
     <HeroCard className="gap-2 p-4">
       <Pill tone="on-hero" icon={icon} label={label} className="self-start" />
       <View className="gap-1">
-        <Text isFixedSize role="heading" aria-level={2} variant="figure" weight="bold" tone="on-hero">
+        <ReaderText role="heading" aria-level={2} variant="title" weight="bold" tone="on-hero">
           {title}
-        </Text>
+        </ReaderText>
         <ReaderText variant="large" tone="on-hero-muted">
           {description}
         </ReaderText>

@@ -6,18 +6,20 @@ import type { Source } from '@/lib/domain/sources/source';
 import { useSetting } from '@/lib/hooks/use-store';
 import { formatSource } from '@/lib/i18n/sources';
 
+import { ReaderText } from './ReaderText';
+
 export function SourceList({ sources }: { sources: Source[] }) {
   const { t } = useTranslation();
   const [language] = useSetting('language');
   return (
-    <View className="gap-0.5 border-t border-line pt-3">
+    <View className="gap-1.5 border-t border-line pt-3">
       <Text variant="caption" weight="bold" tone="brand">
         {t('reader.source')}
       </Text>
       {sources.map((source, index) => (
-        <Text key={index} tone="muted">
+        <ReaderText key={index} variant="body" tone="muted">
           {formatSource(source, language)}
-        </Text>
+        </ReaderText>
       ))}
     </View>
   );

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type ScrollViewInstance, View } from 'react-native';
 
 import { PlaceChip } from '@/components/pickers/PlaceChip';
 import { StackScreen } from '@/components/shell/Screen';
@@ -10,7 +10,6 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { type CivilMonth, getCivilMonth, getFirstDate } from '@/lib/domain/calendar/civil-month';
 import type { CivilDate } from '@/lib/domain/time/civil-date';
-import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useTimetable, useToday } from '@/lib/hooks/use-timetable';
 import { useWindowClass } from '@/lib/hooks/use-window-class';
 
@@ -21,10 +20,10 @@ import { MonthGrid } from './MonthGrid';
 
 export function CalendarScreen() {
   const { t } = useTranslation();
-  const { formatShortDate } = useFormatter();
   const { isSplitPane } = useWindowClass();
   const timetable = useTimetable();
   const today = useToday();
+  const scrollRef = useRef<ScrollViewInstance>(null);
   const [selectedMonth, setSelectedMonth] = useState<CivilMonth | null>(null);
   const [selectedDate, setSelectedDate] = useState<CivilDate | null>(null);
 
@@ -37,9 +36,15 @@ export function CalendarScreen() {
     setSelectedDate(null);
   }
 
+  function showMarkedDay(date: CivilDate): void {
+    setSelectedDate(date);
+    // The list is below the grid, so the top of the side pane may be out of the viewport.
+    if (isSplitPane) scrollRef.current?.scrollTo({ y: 0 });
+  }
+
   return (
     <StackScreen title={t('navigation.calendar')} actions={<PlaceChip />}>
-      <ScrollContent maxWidth="wide">
+      <ScrollContent ref={scrollRef} maxWidth="wide">
         <SplitPanes>
           <Pane flex={3}>
             {timetable.getHijriDate(today) === null && (
@@ -53,7 +58,7 @@ export function CalendarScreen() {
                 onSelectDate={setSelectedDate}
               />
             </View>
-            <MarkedDayList month={month} onSelectDate={setSelectedDate} />
+            <MarkedDayList month={month} onSelectDate={showMarkedDay} />
           </Pane>
           {isSplitPane && (
             <Pane flex={2}>
@@ -63,7 +68,7 @@ export function CalendarScreen() {
         </SplitPanes>
       </ScrollContent>
       {!isSplitPane && selectedDate !== null && (
-        <Sheet title={formatShortDate(selectedDate)} onClose={() => setSelectedDate(null)}>
+        <Sheet title={t('calendar.dayTimes')} onClose={() => setSelectedDate(null)}>
           <DayDetails date={selectedDate} />
         </Sheet>
       )}

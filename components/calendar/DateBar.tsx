@@ -69,9 +69,9 @@ function MonthNavigation({ month, onChange }: DateBarProps) {
         role="button"
         aria-label={`${formatMonth(month)}, ${t('calendar.pickMonth')}`}
         onPress={() => setIsPickerOpen(true)}
-        className="flex-1 flex-row items-center justify-center gap-1 border-x border-line"
+        className="flex-1 flex-row flex-wrap content-center items-center justify-center gap-x-1"
       >
-        <Text testID="month-title" aria-live="polite" variant="large" weight="bold" className="shrink text-center">
+        <Text testID="month-title" aria-live="polite" variant="large" weight="bold" className="text-center">
           {formatMonth(month)}
         </Text>
         <Icon name="chevron-down" size={14} tone="muted" />

@@ -38,7 +38,7 @@ export function useTableLayout(): TableLayout {
   const { t } = useTranslation();
   const isStacked = use(IsStackedContext);
   const dateColumns = [
-    { title: t('fasting.columns.day'), flex: 0.6, isLeftAligned: true },
+    { title: t('fasting.columns.day'), flex: 0.7, isLeftAligned: true },
     { title: t('fasting.columns.hijri'), flex: 1.4, isLeftAligned: true },
     { title: t('fasting.columns.date'), flex: 1.3, isLeftAligned: true },
   ];

@@ -6,9 +6,9 @@ import type { AlarmNotification } from '@/lib/ports/alarm-scheduler';
 import type { Services } from '@/lib/ports/services';
 
 /** Adds functions to `window`, for the browser console, tests and benchmarks. */
-export function exposeDebugFunctions(services: Services, listPending: () => AlarmNotification[]): void {
+export function exposeDebugFunctions(services: Services, getPendingAlarms: () => AlarmNotification[]): void {
   Object.assign(window, {
-    pendingAlarms: () => listPending().map(({ at, title, body, sound }) => ({ at, title, body, sound })),
+    pendingAlarms: () => getPendingAlarms().map(({ at, title, body, sound }) => ({ at, title, body, sound })),
     openRoute: (path: string) => router.replace(path),
     async waitForWrites() {
       // A read is queued behind every earlier write.

@@ -41,7 +41,7 @@ bootApp(
       wakeLock,
     };
     await storeScenario(scenario, services);
-    exposeDebugFunctions(services, scheduler.listPending);
+    exposeDebugFunctions(services, scheduler.getPendingAlarms);
     return { services, store: await loadStore(services) };
   }),
 );

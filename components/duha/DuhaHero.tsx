@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DUHA_PHASE_APPEARANCES } from '@/components/times/duha-phases';
+import { TimeZonePill } from '@/components/times/TimeZonePill';
 import { Countdown } from '@/components/ui/Countdown';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
@@ -12,8 +13,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { type DuhaPhase, getDuhaState } from '@/lib/domain/duha/duha-state';
 import { hasDuhaWindow, usesFallbackLatitude } from '@/lib/domain/duha/morning';
 import { useCurrentMinute } from '@/lib/hooks/use-clock';
-import { useFormatter } from '@/lib/hooks/use-formatter';
-import { useTimeZoneMismatch } from '@/lib/hooks/use-time-zone-mismatch';
 import { useTimetable } from '@/lib/hooks/use-timetable';
 
 const MORNING_DUAS_LINK = { href: '/duas/masnun?group=morning-evening', labelKey: 'duha.morningDuas' } as const;
@@ -39,10 +38,8 @@ function HeroLink({ phase }: { phase: DuhaPhase }) {
 
 export function DuhaHero() {
   const { t } = useTranslation();
-  const { language, formatUtcOffset } = useFormatter();
   const timetable = useTimetable();
   const now = useCurrentMinute();
-  const hasZoneMismatch = useTimeZoneMismatch();
   const { phase, date, countdownTarget } = getDuhaState(timetable, now);
   const { icon, tone } = DUHA_PHASE_APPEARANCES[phase];
   const day = timetable.getDay(date);
@@ -73,14 +70,7 @@ export function DuhaHero() {
         <Countdown isFixedSize target={countdownTarget} variant="clock" tone="on-hero" className="-mb-2 -mt-1" />
         {usesFallbackLatitude(day) && <Pill tone="on-hero" label={t('common.approximate')} />}
       </View>
-      {hasZoneMismatch && (
-        <Pill
-          tone="on-hero"
-          icon="globe-outline"
-          label={t('times.placeTime', { place: timetable.place.name[language], offset: formatUtcOffset(now) })}
-          className="self-center"
-        />
-      )}
+      <TimeZonePill className="self-center" />
       <HeroLink phase={phase} />
     </HeroCard>
   );

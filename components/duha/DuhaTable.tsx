@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, View } from 'react-native';
 
 import { Section } from '@/components/ui/Section';
 import { Table, type TableColumn, TableHead, TableRow } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
+import { TextWidthProbe } from '@/components/ui/TextWidthProbe';
 import { hasDuhaWindow, usesFallbackLatitude } from '@/lib/domain/duha/morning';
 import { createRange } from '@/lib/domain/math';
 import type { DayTimes } from '@/lib/domain/prayer/day-times';
@@ -67,16 +67,9 @@ export function DuhaTable({ firstDate }: { firstDate: CivilDate }) {
   const timeColumns = TIME_COLUMNS.map(({ titleKey }) => ({ title: t(titleKey) }));
   const columns = isStacked ? timeColumns : [dateColumn, ...timeColumns];
 
-  /** `layout` is that of a blank full-width line of text, so it follows both the pane's width and the font scale. */
-  function updateStacking({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setIsStacked(layout.width < layout.height * MIN_WIDTH_IN_LINE_HEIGHTS);
-  }
-
   return (
     <Section title={title}>
-      <View aria-hidden className="pointer-events-none absolute w-full" onLayout={updateStacking}>
-        <Text>&nbsp;</Text>
-      </View>
+      <TextWidthProbe onMeasure={(width) => setIsStacked(width < MIN_WIDTH_IN_LINE_HEIGHTS)} />
       {days.some(usesFallbackLatitude) && <Text tone="muted">{t('duha.table.approximateNote')}</Text>}
       <Table aria-label={title}>
         <TableHead columns={columns} />

@@ -1,28 +1,21 @@
 import { createContext, type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { TableColumn } from '@/components/ui/Table';
-import { Text } from '@/components/ui/Text';
+import { TextWidthProbe } from '@/components/ui/TextWidthProbe';
 
 /** The width that five columns and the page gutters need, as a multiple of the body text's line height. */
 const MIN_WIDTH_IN_LINE_HEIGHTS = 14.8;
 
 const IsStackedContext = createContext(false);
 
-/** Measures a blank full-width line of text, so that the layout follows both the pane's width and the font scale. */
 export function TableLayoutProvider({ children }: { children: ReactNode }) {
   const [isStacked, setIsStacked] = useState(false);
 
-  function updateLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setIsStacked(layout.width < layout.height * MIN_WIDTH_IN_LINE_HEIGHTS);
-  }
-
   return (
     <View className="flex-1">
-      <View aria-hidden className="pointer-events-none absolute w-full" onLayout={updateLayout}>
-        <Text>&nbsp;</Text>
-      </View>
+      <TextWidthProbe onMeasure={(width) => setIsStacked(width < MIN_WIDTH_IN_LINE_HEIGHTS)} />
       <IsStackedContext value={isStacked}>{children}</IsStackedContext>
     </View>
   );

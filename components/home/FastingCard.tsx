@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { FastingBasisPill } from '@/components/times/FastingBasisPill';
 import { FastingTiles } from '@/components/times/FastingTiles';
+import { ForbiddenFastNotice } from '@/components/times/ForbiddenFastNotice';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { getRamadanDay } from '@/lib/domain/fasting/ramadan';
@@ -21,8 +22,7 @@ export function FastingCard({ event }: { event: FastingEvent }) {
   const ramadanDay = getRamadanDay(timetable, event.date);
 
   const captions = [formatRelativeDate(event.date, today)];
-  if (ramadanDay?.isProvisional) captions.push(t('common.eidOrThirtiethFast'));
-  else if (ramadanDay) captions.push(t('home.ramadanDay', { day: ramadanDay.dayNumber }));
+  if (ramadanDay && !ramadanDay.isProvisional) captions.push(t('home.ramadanDay', { day: ramadanDay.dayNumber }));
 
   return (
     <Card testID="fasting-card" className="gap-2 p-3">
@@ -37,6 +37,7 @@ export function FastingCard({ event }: { event: FastingEvent }) {
         </View>
         <FastingBasisPill isOfficial={event.isOfficial} />
       </View>
+      <ForbiddenFastNotice date={event.date} />
       <FastingTiles day={timetable.getDay(event.date)} />
       <CountdownLine label={t(event.kind === 'iftar' ? 'times.untilIftar' : 'times.untilSehriEnd')} target={event.at} />
     </Card>

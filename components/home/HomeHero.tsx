@@ -2,17 +2,16 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { TimeZonePill } from '@/components/times/TimeZonePill';
 import { Countdown } from '@/components/ui/Countdown';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
-import { Pill } from '@/components/ui/Pill';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { TimelineState } from '@/lib/domain/prayer/timeline';
 import { useCurrentMinute } from '@/lib/hooks/use-clock';
 import { useFormatter } from '@/lib/hooks/use-formatter';
-import { useTimeZoneMismatch } from '@/lib/hooks/use-time-zone-mismatch';
 import { useTimelineState, useTimetable, useToday } from '@/lib/hooks/use-timetable';
 
 function TodayDates() {
@@ -80,24 +79,15 @@ function CurrentPeriod({ state }: { state: TimelineState }) {
 
 export function HomeHero() {
   const { t } = useTranslation();
-  const { language, getEventName, formatDayTime, formatUtcOffset } = useFormatter();
+  const { getEventName, formatDayTime } = useFormatter();
   const timetable = useTimetable();
-  const now = useCurrentMinute();
   const state = useTimelineState();
-  const hasZoneMismatch = useTimeZoneMismatch();
   const { kind, date, start } = state.nextPrayer;
 
   return (
     <HeroCard testID="hero" tone={state.currentForbidden ? 'danger' : 'brand'} className="py-4">
       <TodayDates />
-      {hasZoneMismatch && (
-        <Pill
-          tone="on-hero"
-          icon="globe-outline"
-          label={t('times.placeTime', { place: timetable.place.name[language], offset: formatUtcOffset(now) })}
-          className="self-start"
-        />
-      )}
+      <TimeZonePill className="self-start" />
       <View testID="next-prayer" className="items-center border-t border-hero-line pt-3">
         <Text tone="on-hero-muted">{t('home.nextPrayer')}</Text>
         <Text variant="heading" weight="bold" tone="on-hero-accent" className="text-center">

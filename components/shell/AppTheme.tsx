@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import { colorScheme as nativeColorScheme } from 'nativewind';
 import { type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 
@@ -12,6 +13,8 @@ export function AppTheme({ theme, children }: { theme: Settings['theme']; childr
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = theme === 'system' ? systemScheme : theme;
 
+  // Applies the setting to native views, such as the keyboard.
+  useEffect(() => nativeColorScheme.set(theme), [theme]);
   useEffect(() => {
     setBackgroundColorAsync(PALETTES[colorScheme].page).catch(console.warn);
   }, [colorScheme]);

@@ -17,7 +17,10 @@ export const TAB_BAR_CLEARANCE = BAR_HEIGHT + BOTTOM_MARGIN;
 export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_MARGIN }]}>
+    <View
+      role="navigation"
+      style={[styles.container, { left: insets.left, right: insets.right, bottom: insets.bottom + BOTTOM_MARGIN }]}
+    >
       <View role="tablist" className="flex-row rounded-[24px] border border-line bg-card p-1" style={styles.bar}>
         {TABS.map(({ routeName, labelKey, icon }) => {
           const route = state.routes.find(({ name }) => name === routeName);
@@ -48,6 +51,6 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: 12, right: 12, alignItems: 'center', pointerEvents: 'box-none' },
+  container: { position: 'absolute', paddingHorizontal: 12, alignItems: 'center', pointerEvents: 'box-none' },
   bar: { width: '100%', maxWidth: 720, height: BAR_HEIGHT, boxShadow: SHADOWS.floating },
 });

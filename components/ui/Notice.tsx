@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 
 const SEVERITIES = {
   info: { className: 'border-brand-line bg-brand-tint', tone: 'brand', icon: 'information-circle-outline' },
@@ -26,13 +26,12 @@ export function Notice({ message, severity = 'info', icon, children, className, 
   const appearance = SEVERITIES[severity];
   return (
     <View
-      role={severity === 'info' ? undefined : 'alert'}
       testID={testID}
       className={mergeClasses('flex-row gap-2.5 rounded-xl border p-3', appearance.className, className)}
     >
       <Icon name={icon ?? appearance.icon} tone={appearance.tone} />
       <View className="flex-1 gap-2">
-        <Text>{message}</Text>
+        <LiveText role={severity === 'info' ? undefined : 'alert'}>{message}</LiveText>
         {children && <View className="flex-row flex-wrap gap-2">{children}</View>}
       </View>
     </View>

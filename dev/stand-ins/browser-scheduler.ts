@@ -9,7 +9,7 @@ const POLL_INTERVAL_MS = 250;
 const PERMISSION_STORAGE_KEY = 'notificationsAllowed';
 
 interface BrowserScheduler extends AlarmScheduler {
-  listPending(): AlarmNotification[];
+  getPendingAlarms(): AlarmNotification[];
 }
 
 /** Shows and sounds alarms while the page is open. `confirm` dialogs stand in for the system's settings pages. */
@@ -60,8 +60,8 @@ export function createBrowserScheduler(scenario: Scenario, clock: Clock, soundPl
     async openSystemSettings() {
       if (confirm('System settings: allow notifications?')) allowNotifications();
     },
-    listPending: () => [...pendingById.values()].sort((first, second) => first.at - second.at),
-    listPendingIds: async () => [...pendingById.keys()],
+    getPendingAlarms: () => [...pendingById.values()].sort((first, second) => first.at - second.at),
+    listPending: async () => [...pendingById.values()],
     async scheduleNotification(notification) {
       pendingById.set(notification.id, notification);
     },

@@ -17,7 +17,9 @@ function getChannelId(sound: AlarmSound): string {
   return `${sound}_v${CHANNEL_VERSION}`;
 }
 
-function isChannelBlocked(sound: AlarmSound, channel: Notifications.NotificationChannel): boolean {
+function isChannelBlocked(sound: AlarmSound, channels: Notifications.NotificationChannel[]): boolean {
+  const channel = channels.find(({ id }) => id === getChannelId(sound));
+  if (!channel) return false;
   if (sound === 'silent') return channel.importance === Notifications.AndroidImportance.NONE;
   return channel.importance < Notifications.AndroidImportance.DEFAULT || channel.sound === null;
 }
@@ -62,8 +64,8 @@ export function createAlarmScheduler(soundFileNames: SoundFileNames): AlarmSched
         canNotify: permission.status === 'granted',
         canPrompt: permission.canAskAgain && !permission.granted,
         canScheduleExact: exactPermission.granted,
-        blockedSounds: availableSounds.filter((sound) =>
-          channels.some((channel) => channel.id === getChannelId(sound) && isChannelBlocked(sound, channel)),
+        blockedSounds: availableSounds.filter(
+          (sound) => isChannelBlocked(sound, channels) || (sound !== 'silent' && permission.ios?.allowsSound === false),
         ),
         isDoNotDisturbOn: (permission.android?.interruptionFilter ?? 0) > INTERRUPTION_FILTER_ALL,
       };
@@ -79,9 +81,9 @@ export function createAlarmScheduler(soundFileNames: SoundFileNames): AlarmSched
 
     openSystemSettings: () => Linking.openSettings(),
 
-    async listPendingIds() {
+    async listPending() {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
-      return requests.map((request) => request.identifier);
+      return requests.map(({ identifier, content }) => ({ id: identifier, at: Number(content.data?.at) }));
     },
 
     async scheduleNotification({ id, at, title, body, sound, path }) {
@@ -90,7 +92,8 @@ export function createAlarmScheduler(soundFileNames: SoundFileNames): AlarmSched
         content: {
           title,
           body,
-          data: { path },
+          // `at` is repeated here because iOS reports a date trigger back as an interval.
+          data: { path, at },
           sound: soundFileNames[sound] ?? false,
           priority: Notifications.AndroidNotificationPriority.HIGH,
           interruptionLevel: 'timeSensitive',

@@ -18,10 +18,6 @@ export function useClockSelector(select: (now: Instant) => number): number {
   return useSyncExternalStore(ticker.subscribe, () => select(ticker.getSnapshot()));
 }
 
-export function useCurrentSecond(): Instant {
-  return useClockSelector((now) => now);
-}
-
 /** Every shown time is a whole minute, so this resolution is exact for everything but countdowns. */
 export function useCurrentMinute(): Instant {
   return useClockSelector(floorToMinute);

@@ -25,7 +25,8 @@ export function getDayPart(minuteOfDay: number, event?: EventKind): DayPart {
   if (eventDayPart) return eventDayPart;
 
   const hour = minuteOfDay / 60;
-  if (hour < 4 || hour >= 19.5) return 'night';
+  const isSunUp = event === 'sunrise' || event === 'forbiddenSunrise' || event === 'ishraq';
+  if (!isSunUp && (hour < 4 || hour >= 19.5)) return 'night';
   if (hour < 6) return 'dawn';
   if (hour < 12) return 'morning';
   // Isha follows Maghrib, so it is never afternoon, even at 17:50 in a northern winter.

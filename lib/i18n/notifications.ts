@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { AlarmKind } from '@/lib/domain/alarms/alarm';
 import type { Occurrence } from '@/lib/domain/alarms/occurrence';
 import type { PlannedAlarm } from '@/lib/domain/alarms/planner';
+import { getForbiddenFast } from '@/lib/domain/fasting/forbidden-fasts';
 import { getPeriods, getTimelineState } from '@/lib/domain/prayer/timeline';
 import type { Timetable } from '@/lib/domain/prayer/timetable';
 import type { AlarmSound } from '@/lib/domain/settings/settings';
@@ -10,6 +11,7 @@ import type { Language } from '@/lib/domain/text/language';
 import { addMinutes, type Instant } from '@/lib/domain/time/instant';
 import type { AlarmNotification } from '@/lib/ports/alarm-scheduler';
 
+import { createCalendarFormatter } from './calendar-formatter';
 import { createFormatter, type Formatter } from './formatter';
 import { i18n } from './i18n';
 
@@ -63,6 +65,10 @@ function formatBody({ at, occurrences }: PlannedAlarm, context: TextContext): st
     const status = formatStatus(occurrence, context);
     return occurrences.length === 1 ? status : `${formatter.getEventName(occurrence.kind)}: ${status}`;
   });
+
+  const fastingAlarm = occurrences.find(({ kind }) => kind === 'sehri' || kind === 'iftar');
+  const forbiddenFast = fastingAlarm && getForbiddenFast(timetable, fastingAlarm.date);
+  if (forbiddenFast) lines.unshift(createCalendarFormatter(formatter).describeForbiddenFast(forbiddenFast));
 
   const { currentForbidden } = getTimelineState(timetable, at);
   if (currentForbidden) {

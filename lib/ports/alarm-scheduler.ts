@@ -11,12 +11,14 @@ export interface AlarmNotification {
   path: string;
 }
 
+export type PendingNotification = Pick<AlarmNotification, 'id' | 'at'>;
+
 export interface DeliveryPermissions {
   canNotify: boolean;
   /** False once only the system settings can grant `canNotify`. */
   canPrompt: boolean;
   canScheduleExact: boolean;
-  /** Sounds whose Android channel the user has muted or switched off. */
+  /** Sounds that the user has muted or switched off in the system settings. */
   blockedSounds: AlarmSound[];
   isDoNotDisturbOn: boolean;
 }
@@ -29,7 +31,8 @@ export interface AlarmScheduler {
   /** Opens the system page and resolves when the user returns. */
   requestExactPermission(): Promise<void>;
   openSystemSettings(): Promise<void>;
-  listPendingIds(): Promise<string[]>;
+  /** Includes notifications that are due but not yet delivered. */
+  listPending(): Promise<PendingNotification[]>;
   /** Replaces a pending notification with the same id. */
   scheduleNotification(notification: AlarmNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;

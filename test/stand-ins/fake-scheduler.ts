@@ -16,7 +16,7 @@ export function createFakeScheduler(permissions = {}) {
       isDoNotDisturbOn: false,
       ...permissions,
     },
-    listPending: () => [...pendingById.values()].sort((first, second) => first.at - second.at),
+    getPendingAlarms: () => [...pendingById.values()].sort((first, second) => first.at - second.at),
     tapNotification: (path) => tapListeners.forEach((listener) => listener(path)),
 
     createChannels: async () => scheduler.calls.push('createChannels'),
@@ -24,7 +24,7 @@ export function createFakeScheduler(permissions = {}) {
     requestNotificationPermission: async () => scheduler.calls.push('requestNotificationPermission'),
     requestExactPermission: async () => scheduler.calls.push('requestExactPermission'),
     openSystemSettings: async () => scheduler.calls.push('openSystemSettings'),
-    listPendingIds: async () => [...pendingById.keys()],
+    listPending: async () => [...pendingById.values()],
     async scheduleNotification(notification) {
       await scheduler.beforeChange(notification.id);
       scheduler.calls.push(`schedule ${notification.id}`);

@@ -31,7 +31,7 @@ export async function createRuntimeWithAlarms(changesByKind, options) {
 /** The pending notifications, each with `localTime` as `YYYY-MM-DD HH:mm` in the current place's zone. */
 export function listPending({ services, store }) {
   const { tz } = store.getState().places.current;
-  return services.scheduler.listPending().map((notification) => {
+  return services.scheduler.getPendingAlarms().map((notification) => {
     const clockTime = formatClockTime(notification.at, tz);
     return { ...notification, localTime: `${formatIsoDate(getCivilDate(notification.at, tz))} ${clockTime}` };
   });

@@ -128,6 +128,11 @@ describe('notification text', () => {
     expect(first).toMatchObject({ title: 'Maghrib 5:50 PM · Iftar 5:52 PM', body: '1 min to go · Dhaka' });
   });
 
+  test('a sehri alarm on Eid says that fasting is forbidden', async () => {
+    const first = await getFirstNotification({ sehri: {} }, { now: '2027-05-17T00:00:00+06:00' });
+    expect(first.body).toMatch(/^Eid al-Adha: fasting is forbidden/);
+  });
+
   test('a sehri alarm at the end of sehri says that it has ended', async () => {
     expect((await getFirstNotification({ sehri: { offsetMin: 0 } })).body).toBe('The time has ended · Dhaka');
   });

@@ -83,6 +83,21 @@ test('Android without the exact permission reports inexact delivery', async () =
   expect(selectDeliveryProblem(store.getState())).toBe('inexact');
 });
 
+test('a reschedule keeps an inexact alarm that is due but not yet delivered', async () => {
+  const runtime = await enableFajrAlarm('android', { canScheduleExact: false });
+  device.advanceTo(TEN_MINUTES_BEFORE_FAJR + 3 * 60_000);
+  await dispatchAndWait(runtime, rescheduleAlarms());
+  device.advanceTo(Date.parse('2027-01-15T12:00:00+06:00'));
+  expect(device.delivered).toMatchObject([{ title: 'Fajr 5:24 AM' }]);
+});
+
+test("iOS with the app's sounds switched off is reported", async () => {
+  const runtime = await enableFajrAlarm('ios');
+  device.permission.ios = { allowsSound: false };
+  await dispatchAndWait(runtime, rescheduleAlarms());
+  expect(selectDeliveryProblem(runtime.store.getState())).toBe('soundBlocked');
+});
+
 test('granting the exact permission reschedules every alarm as exact', async () => {
   const runtime = await enableFajrAlarm('android', { canScheduleExact: false });
   device.grantsExactOnRequest = true;

@@ -7,6 +7,7 @@ const english = createFormatter('en', 'Asia/Dhaka');
 test.each([
   ['05:24', 'fajr', 'ভোর ৫:২৪'],
   ['03:44', 'fajr', 'ভোর ৩:৪৪'],
+  ['02:10', 'ishraq', 'ভোর ২:১০'],
   ['12:08', 'dhuhr', 'দুপুর ১২:০৮'],
   ['11:42', 'dhuhr', 'দুপুর ১১:৪২'],
   ['11:42', undefined, 'সকাল ১১:৪২'],

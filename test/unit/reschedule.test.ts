@@ -73,6 +73,13 @@ test('a reschedule two seconds before an alarm leaves that alarm alone', async (
   expect(scheduler.calls.filter((call) => call.endsWith('asr-2027-01-15'))).toEqual([]);
 });
 
+test('an alarm moved to two seconds from now does not ring at its old time', async () => {
+  const runtime = await createRuntimeWithAlarms({ asr: {} });
+  runtime.services.clock.now = Date.parse('2027-01-15T15:46:58+06:00');
+  await dispatchAndWait(runtime, updateAlarm('asr', { offsetMin: -10 }));
+  expect(listPending(runtime)[0].id).toBe('asr-2027-01-16');
+});
+
 test('a store loaded from SQLite alone, as in the background task, extends the alarms', async () => {
   const { userDatabase, services } = await createRuntimeWithAlarms({ fajr: {} });
   const restartOptions = { userDatabase, scheduler: services.scheduler, place: null, language: null };

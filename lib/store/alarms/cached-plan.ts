@@ -11,6 +11,7 @@ export async function planAlarmsWithCache(
   alarms: Alarm[],
   context: AlarmContext,
   now: Instant,
+  slotCount: number,
   cache: DayTimesCache,
 ): Promise<PlannedAlarm[]> {
   const { timetable } = context;
@@ -24,7 +25,7 @@ export async function planAlarmsWithCache(
     return day;
   }
 
-  const plan = planAlarms(alarms, { ...context, timetable: { ...timetable, getDay } }, now);
+  const plan = planAlarms(alarms, { ...context, timetable: { ...timetable, getDay } }, now, slotCount);
   const hadCacheMiss = [...usedDays.keys()].some((date) => !cachedDays.has(date));
   if (hadCacheMiss) cache.replaceDays(timetable, [...usedDays.values()]).catch(console.warn);
   return plan;

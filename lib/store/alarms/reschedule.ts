@@ -1,17 +1,12 @@
 import type { AlarmKind } from '@/lib/domain/alarms/alarm';
-import type { PlannedAlarm } from '@/lib/domain/alarms/planner';
-import { SECOND_MS } from '@/lib/domain/time/instant';
-import { buildNotifications, getChannelNames, TEST_ALARM_ID } from '@/lib/i18n/notifications';
-import type { AlarmNotification } from '@/lib/ports/alarm-scheduler';
-import type { Services } from '@/lib/ports/services';
+import { ALARM_SLOT_COUNT, type PlannedAlarm } from '@/lib/domain/alarms/planner';
+import { buildNotifications, getChannelNames } from '@/lib/i18n/notifications';
 
 import type { AppThunk } from '../store';
 import { selectAlarmContext } from './alarms';
 import { planAlarmsWithCache } from './cached-plan';
 import { mergeDelivery } from './delivery';
-
-/** A notification this close to now may be firing. Cancelling or replacing it could lose it, so it is left alone. */
-const FIRING_MARGIN_MS = 5 * SECOND_MS;
+import { isAwaitingDelivery, replaceNotifications } from './replace-notifications';
 
 function groupIdsByKind(plan: PlannedAlarm[]): Map<AlarmKind, string[]> {
   const idsByKind = new Map<AlarmKind, string[]>();
@@ -21,40 +16,28 @@ function groupIdsByKind(plan: PlannedAlarm[]): Map<AlarmKind, string[]> {
   return idsByKind;
 }
 
-/** Makes the pending set equal `notifications`. Returns the ids that could not be cancelled or scheduled. */
-async function syncNotifications(notifications: AlarmNotification[], { scheduler, clock }: Services) {
-  const failedIds = new Set<string>();
-  function recordFailure(id: string, error: unknown): void {
-    console.warn(`Updating notification "${id}" failed.`, error);
-    failedIds.add(id);
-  }
-
-  // Cancel first, so that the pending count never passes the system's limit.
-  const expectedIds = new Set([TEST_ALARM_ID, ...notifications.map(({ id }) => id)]);
-  for (const id of await scheduler.listPendingIds()) {
-    if (!expectedIds.has(id)) await scheduler.cancelNotification(id).catch((error) => recordFailure(id, error));
-  }
-  // Ids that are listed as pending are scheduled again too: Android still lists the alarms that a force-stop wiped.
-  for (const notification of notifications) {
-    if (notification.at < clock.getNow() + FIRING_MARGIN_MS) continue;
-    await scheduler.scheduleNotification(notification).catch((error) => recordFailure(notification.id, error));
-  }
-  return failedIds;
-}
-
 function runReschedule(): AppThunk {
   return async (dispatch, getState, { services }) => {
     const { scheduler, clock, soundPlayer, dayTimesCache } = services;
     const state = getState();
     const { language } = state.settings;
     await scheduler.createChannels(getChannelNames(language));
-    dispatch(mergeDelivery({ permissions: await scheduler.getPermissions() }));
+    const permissions = await scheduler.getPermissions();
+    dispatch(mergeDelivery({ permissions }));
     if (!state.places.current) return;
 
     const context = selectAlarmContext(state, soundPlayer.hasAdhan);
-    const planStart = clock.getNow() - FIRING_MARGIN_MS;
-    const plan = await planAlarmsWithCache(Object.values(state.alarms), context, planStart, dayTimesCache);
-    const failedIds = await syncNotifications(buildNotifications(plan, context.timetable, language), services);
+    const pending = await scheduler.listPending();
+    const now = clock.getNow();
+    // A notification that the system is about to deliver keeps its slot.
+    const replaceable = pending.filter(({ at }) => !isAwaitingDelivery(at, now, permissions));
+    const slotCount = ALARM_SLOT_COUNT - (pending.length - replaceable.length);
+    const plan = await planAlarmsWithCache(Object.values(state.alarms), context, now, slotCount, dayTimesCache);
+    const failedIds = await replaceNotifications(
+      replaceable,
+      buildNotifications(plan, context.timetable, language),
+      services,
+    );
 
     const scheduledAlarms = plan.filter(({ id }) => !failedIds.has(id));
     dispatch(

@@ -14,7 +14,7 @@ export function SurahHeading({ surah, basmala }: { surah: Surah; basmala: string
   const { t } = useTranslation();
   const [language] = useSetting('language');
   return (
-    <View className="gap-2">
+    <View className="gap-2 pt-3">
       <HeroCard className="items-center gap-2 pb-4 pt-0">
         <ArabicName surah={surah} size="large" tone="on-hero-accent" />
         <Text variant="heading" weight="bold" tone="on-hero" className="text-center">

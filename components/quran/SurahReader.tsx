@@ -10,6 +10,7 @@ import { useSetting } from '@/lib/hooks/use-store';
 
 import { PositionBar } from './PositionBar';
 import { SurahFooter } from './SurahFooter';
+import { SurahHeading } from './SurahHeading';
 import { VerseList } from './VerseList';
 
 interface SurahReaderProps {
@@ -48,12 +49,13 @@ export function SurahReader({ contents, surah, initialVerse }: SurahReaderProps)
         onJump={jumpToVerse}
       />
       <QueryView query={textQuery}>
-        {(text) => (
+        {({ basmala, verses }) => (
           <VerseList
             key={listKey}
             surah={surah}
-            text={text}
+            verses={verses}
             initialVerse={currentVerse}
+            header={<SurahHeading surah={surah} basmala={basmala} />}
             footer={<SurahFooter surahs={contents.surahs} currentNumber={surah.number} />}
             onTopVerseChange={recordVerse}
           />

@@ -10,8 +10,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import type { Surah } from '@/lib/domain/quran/surah';
+import { typesetVerse } from '@/lib/domain/quran/typeset-verse';
 import { formatVerseKey, type Verse } from '@/lib/domain/quran/verse';
-import { formatNumberedArabic } from '@/lib/domain/quran/verse-number';
 import { useBookmark } from '@/lib/hooks/use-bookmarks';
 import { useServices } from '@/lib/hooks/use-services';
 import { useShare } from '@/lib/hooks/use-share';
@@ -19,14 +19,20 @@ import { useSetting } from '@/lib/hooks/use-store';
 import { formatSharedVerse } from '@/lib/i18n/verses';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
-export const VerseCard = memo(function VerseCard({ surah, verse }: { surah: Surah; verse: Verse }) {
+interface VerseCardProps {
+  surah: Surah;
+  verse: Verse;
+  isHighlighted: boolean;
+}
+
+export const VerseCard = memo(function VerseCard({ surah, verse, isHighlighted }: VerseCardProps) {
   const { t } = useTranslation();
   const [language] = useSetting('language');
   const { haptics } = useServices();
   const shareText = useShare();
   const verseKey = formatVerseKey(verse);
   const label = t('quran.verse', { number: verse.verse });
-  const { isBookmarked, toggleBookmark } = useBookmark('verse', verseKey);
+  const { toggleBookmark } = useBookmark('verse', verseKey);
   const longPress = useLongPressGesture({
     runOnJS: true,
     onActivate: () => {
@@ -40,7 +46,7 @@ export const VerseCard = memo(function VerseCard({ surah, verse }: { surah: Sura
       role="group"
       aria-label={label}
       testID={`verse-${verseKey}`}
-      className={mergeClasses('p-0', isBookmarked ? 'border-brand' : 'border-line')}
+      className={mergeClasses('p-0', isHighlighted ? 'border-brand' : 'border-line')}
     >
       <View className="flex-row items-center pl-3 pr-1 pt-1">
         <View className="flex-1 flex-row flex-wrap gap-1.5">
@@ -56,7 +62,7 @@ export const VerseCard = memo(function VerseCard({ surah, verse }: { surah: Sura
       </View>
       <GestureDetector gesture={longPress} touchAction="pan-y">
         <View className="gap-2 px-3 pb-4">
-          <ArabicText testID="arabic">{formatNumberedArabic(verse)}</ArabicText>
+          <ArabicText testID="arabic">{typesetVerse(verse)}</ArabicText>
           <ReaderText testID="translation" accessibilityLanguage="bn" className="px-1">
             {verse.bangla}
           </ReaderText>

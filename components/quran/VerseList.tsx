@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useState } from 'react';
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Surah } from '@/lib/domain/quran/surah';
-import { formatVerseKey } from '@/lib/domain/quran/verse';
-import type { SurahText } from '@/lib/hooks/use-quran';
+import { formatVerseKey, type Verse } from '@/lib/domain/quran/verse';
 
-import { SurahHeading } from './SurahHeading';
+import { useListEstimates } from './use-list-estimates';
 import { useReaderPadding } from './use-reader-padding';
 import { VerseCard } from './VerseCard';
 
@@ -15,35 +14,55 @@ const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 20, minimumViewTi
 
 interface VerseListProps {
   surah: Surah;
-  text: SurahText;
+  verses: Verse[];
   /** The verse at the top on mount. Later values are ignored. */
   initialVerse: number;
+  header: ReactElement;
   footer: ReactElement;
   onTopVerseChange: (verse: number) => void;
 }
 
-export function VerseList({ surah, text, initialVerse, footer, onTopVerseChange }: VerseListProps) {
+export function VerseList({ surah, verses, initialVerse, header, footer, onTopVerseChange }: VerseListProps) {
+  const listRef = useRef<FlashListRef<Verse>>(null);
+  const [initialIndex] = useState(initialVerse - 1);
+  const hasInitialScroll = initialIndex > 0;
+  const [isPositioned, setIsPositioned] = useState(!hasInitialScroll);
   const padding = useReaderPadding();
-  const [startIndex, setStartIndex] = useState(initialVerse - 1);
-  const verses = useMemo(() => text.verses.slice(startIndex), [text, startIndex]);
+  const estimates = useListEstimates(verses.slice(0, initialIndex));
+  // FlashList has no prop for the estimated height: it uses the first item that it measures.
+  const firstItemStyle = { minHeight: isPositioned ? 0 : estimates.itemHeight };
+
+  // `initialScrollIndex` trusts estimated heights and misses by whole verses. `scrollToIndex` measures first.
+  async function scrollToInitialVerse(): Promise<void> {
+    await listRef.current?.scrollToIndex({ index: initialIndex, animated: false });
+    setIsPositioned(true);
+    listRef.current?.recomputeViewableItems();
+  }
+
+  function reportTopVerse({ viewableItems }: { viewableItems: ViewToken<Verse>[] }): void {
+    if (isPositioned && viewableItems.length > 0) onTopVerseChange(viewableItems[0].item.verse);
+  }
 
   return (
     <FlashList
+      ref={listRef}
       testID="verse-list"
       data={verses}
       keyExtractor={formatVerseKey}
-      getItemType={({ verse }) => (verse === 1 ? 'verseWithHeading' : 'verse')}
-      renderItem={({ item }) => (
-        <View className="gap-3 pt-3">
-          {item.verse === 1 && <SurahHeading surah={surah} basmala={text.basmala} />}
-          <VerseCard surah={surah} verse={item} />
+      renderItem={({ item, index }) => (
+        <View className="pt-3" style={index === 0 && firstItemStyle}>
+          <VerseCard surah={surah} verse={item} isHighlighted={hasInitialScroll && index === initialIndex} />
+          {/* `scrollToIndex` stops at the end of the last item, so it would not reach a `ListFooterComponent`. */}
+          {index === verses.length - 1 && footer}
         </View>
       )}
-      ListFooterComponent={footer}
+      ListHeaderComponent={header}
+      style={{ opacity: isPositioned ? 1 : 0 }}
       contentContainerStyle={padding}
-      onLoad={() => setStartIndex(0)}
+      drawDistance={isPositioned ? estimates.drawDistance : undefined}
+      onLoad={hasInitialScroll ? scrollToInitialVerse : undefined}
       viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={({ viewableItems: [topItem] }) => topItem && onTopVerseChange(topItem.item.verse)}
+      onViewableItemsChanged={reportTopVerse}
     />
   );
 }

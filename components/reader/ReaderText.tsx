@@ -3,7 +3,7 @@ import { useSetting } from '@/lib/hooks/use-store';
 import { ARABIC_TEXT_SIZE, FONT_FAMILIES, TEXT_SIZES } from '@/lib/theme/typography';
 
 /** Limits the reader scale times the system font scale. Above it, single words are wider than a small phone. */
-const MAX_COMBINED_SCALE = 2.2;
+export const MAX_COMBINED_SCALE = 2.2;
 /** In em. Stacked Quranic marks extend this far beyond the line box. */
 const ARABIC_OVERFLOW = 0.2;
 

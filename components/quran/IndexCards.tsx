@@ -43,7 +43,7 @@ export function SurahCard({ surah }: { surah: Surah }) {
         <Text variant="large" weight="semibold">
           {surah.name[language]}
         </Text>
-        <View className="-mb-1 -mt-4">
+        <View className="-mb-1 -mt-4 ml-auto">
           <ArabicName surah={surah} />
         </View>
       </View>

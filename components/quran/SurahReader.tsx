@@ -20,12 +20,12 @@ interface SurahReaderProps {
 }
 
 export function SurahReader({ contents, surah, initialVerse }: SurahReaderProps) {
-  const textQuery = useSurahText(surah);
   const { savePosition } = useReadingPosition();
   const [scalePercent] = useSetting('readerScalePercent');
   const { width } = useWindowDimensions();
   const [currentVerse, setCurrentVerse] = useState(initialVerse);
   const [jumpCount, setJumpCount] = useState(0);
+  const textQuery = useSurahText(surah, currentVerse);
 
   // A new text size or width invalidates every measured height. Like a jump, it remounts the list at `currentVerse`.
   const listKey = [jumpCount, scalePercent, width].join();

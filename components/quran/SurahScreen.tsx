@@ -11,9 +11,8 @@ import { parseVerseNumber } from '@/lib/domain/quran/verse-number';
 import { useQuranContents } from '@/lib/hooks/use-quran';
 import { useSetting } from '@/lib/hooks/use-store';
 import { useWindowClass } from '@/lib/hooks/use-window-class';
-import { CONTENT_WIDTHS } from '@/lib/theme/layout';
 
-import { RAIL_WIDTH, SurahRail } from './SurahRail';
+import { SurahRail } from './SurahRail';
 import { SurahReader } from './SurahReader';
 
 export function SurahScreen() {
@@ -38,10 +37,7 @@ export function SurahScreen() {
 
   return (
     <StackScreen title={surah.name[language]} actions={<TextSizeButton />}>
-      <View
-        className="w-full flex-1 flex-row self-center"
-        style={isSplitPane && { maxWidth: RAIL_WIDTH + CONTENT_WIDTHS.reading }}
-      >
+      <View className="flex-1 flex-row">
         {isSplitPane && <SurahRail surahs={contents.surahs} currentNumber={surah.number} />}
         <SurahReader
           key={formatVerseKey({ surah: surah.number, verse: verseNumber })}

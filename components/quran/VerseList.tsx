@@ -53,7 +53,7 @@ export function VerseList({ surah, verses, initialVerse, header, footer, onTopVe
         <View className="pt-3" style={index === 0 && firstItemStyle}>
           <VerseCard surah={surah} verse={item} isHighlighted={hasInitialScroll && index === initialIndex} />
           {/* `scrollToIndex` stops at the end of the last item, so it would not reach a `ListFooterComponent`. */}
-          {index === verses.length - 1 && footer}
+          {item.verse === surah.verseCount && footer}
         </View>
       )}
       ListHeaderComponent={header}

@@ -8,6 +8,7 @@ import type { QuranRepository } from '@/lib/ports/quran-repository';
 import { useServices } from './use-services';
 
 const BASMALA_RANGE = { surah: 1, firstVerse: 1, lastVerse: 1 };
+const OPENING_VERSE_COUNT = 20;
 
 /** The table of contents. Both lists are in order, so number n is at index n - 1. */
 export interface QuranContents {
@@ -35,15 +36,25 @@ export function useQuranContents() {
   return useQuery(createQuranContentsQuery(quran));
 }
 
-async function loadSurahText(quran: QuranRepository, surah: Surah): Promise<SurahText> {
+async function loadSurahText(quran: QuranRepository, surah: number, lastVerse: number): Promise<SurahText> {
   const [[basmalaVerse], verses] = await Promise.all([
     quran.getVerses(BASMALA_RANGE),
-    quran.getVerses({ surah: surah.number, firstVerse: 1, lastVerse: surah.verseCount }),
+    quran.getVerses({ surah, firstVerse: 1, lastVerse }),
   ]);
-  return { basmala: hasBasmalaHeading(surah.number) ? basmalaVerse.arabic : null, verses };
+  return { basmala: hasBasmalaHeading(surah) ? basmalaVerse.arabic : null, verses };
 }
 
-export function useSurahText(surah: Surah) {
+function createSurahTextQuery(quran: QuranRepository, surah: number, lastVerse: number) {
+  return queryOptions({
+    queryKey: ['surahText', surah, lastVerse],
+    queryFn: () => loadSurahText(quran, surah, lastVerse),
+  });
+}
+
+/** At verse 1, the data holds the opening verses until the whole surah has loaded, so a long surah opens as fast. */
+export function useSurahText({ number, verseCount }: Surah, currentVerse: number) {
   const { quran } = useServices();
-  return useQuery({ queryKey: ['surahText', surah.number], queryFn: () => loadSurahText(quran, surah) });
+  const openingQuery = useQuery(createSurahTextQuery(quran, number, Math.min(OPENING_VERSE_COUNT, verseCount)));
+  const wholeQuery = useQuery({ ...createSurahTextQuery(quran, number, verseCount), enabled: !openingQuery.isPending });
+  return currentVerse === 1 && wholeQuery.isPending ? openingQuery : wholeQuery;
 }

@@ -1,4 +1,4 @@
-import { expect, openApp, restartApp, test } from './app';
+import { openApp, restartApp, test } from './app';
 import { expectVerseAtTop, getVerse } from './quran-reader';
 
 test('a verse bookmarked by a long press opens from Bookmarks after a restart', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { createTestRuntime } from '../support/test-runtime';
 import { renderApp } from '../support/render-app';
+import { createTestRuntime } from '../support/test-runtime';
 
 /** `entries` are `[type, refId]` pairs, the oldest first. */
 async function renderBookmarks(...entries) {
@@ -30,7 +30,7 @@ describe('the Quran tab', () => {
 
   test('a search without results says so', async () => {
     await renderApp('/quran');
-    await fireEvent.changeText(screen.getByLabelText('Surah, verse or word'), '115');
+    await fireEvent.changeText(screen.getByLabelText('Search Quran'), '115');
     expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
   });
 });
@@ -91,7 +91,7 @@ describe('Bookmarks', () => {
     const { services } = await renderBookmarks(['verse', '2:255']);
     await pressButton('Delete Surah Al-Baqarah 2:255');
     await screen.findByText('No bookmarks yet');
-    await pressButton('Undo');
+    await pressButton(/Undo/);
     expect(await screen.findByText('Surah Al-Baqarah 2:255')).toBeOnTheScreen();
     expect(await services.bookmarks.listBookmarks()).toMatchObject([{ refId: '2:255', createdAt: 0 }]);
   });

@@ -53,6 +53,10 @@ describe('typesetVerse', () => {
     expect(typesetVerse(verse)).toBe(`${verse.arabic}\u00A0\u06DD٢٥٥`);
   });
 
+  test('separates the sajda mark from the last letter', async () => {
+    expect(typesetVerse(await getVerse(96, 19))).toContain('\u0628\u00A0\u06E9');
+  });
+
   test.each([2, 3, 29, 30, 31, 32])('separates the two maddas of Alif Lam Mim in surah %i', async (surah) => {
     expect(typesetVerse(await getVerse(surah, 1))).toContain('\u0644\u0653\u0640\u0645\u0653');
   });

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { TasbihCounter } from '@/lib/domain/tasbih/counter';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
@@ -10,7 +12,7 @@ interface CounterRowProps {
   counter: TasbihCounter;
   isActive: boolean;
   onPress: () => void;
-  /** Icon buttons, shown beside the row. */
+  /** Icon buttons, shown beside the text, or under it if the text needs the width. */
   children?: ReactNode;
 }
 
@@ -19,20 +21,18 @@ export function CounterRow({ counter, isActive, onPress, children }: CounterRowP
   return (
     <View
       className={mergeClasses(
-        'flex-row items-center border-b border-line pr-1',
+        'flex-row flex-wrap items-center justify-end border-b border-line pr-1',
         isActive ? 'bg-brand-tint' : 'bg-card',
       )}
     >
-      <ListRow
-        testID="counter-row"
-        title={counter.name ?? t('tasbih.unnamed')}
-        value={isActive ? t('tasbih.active') : undefined}
-        description={t('tasbih.summary', { total: counter.count, target: counter.target })}
-        trailing={null}
-        onPress={onPress}
-        className="flex-1 py-2.5 pr-1"
-      />
-      {children}
+      <Touchable role="button" testID="counter-row" onPress={onPress} className="max-w-full grow py-2.5 pl-4 pr-1">
+        <Text variant="large" weight="semibold">
+          {counter.name ?? t('tasbih.unnamed')}
+        </Text>
+        <Text tone="muted">{t('tasbih.summary', { total: counter.count, target: counter.target })}</Text>
+        {isActive && <Pill tone="brand" icon="checkmark" label={t('tasbih.active')} className="mt-1 self-start" />}
+      </Touchable>
+      <View className="flex-row">{children}</View>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import * as textModule from '@/components/ui/Text';
@@ -6,13 +6,21 @@ import { createScriptedCompass } from '@/dev/stand-ins/scripted-compass';
 
 import { renderApp } from '../support/render-app';
 
+// expo-router's test library installs Reanimated's mock, which runs no frame callback or reaction.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
 const FILTER_SETTLING_MS = 2000;
 
 function advanceTimers(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(async () => {
+  // Reanimated stops its frame loop on a timer, which must run before the next test replaces the fake timers.
+  await cleanup();
+  await jest.runOnlyPendingTimersAsync();
+  jest.restoreAllMocks();
+});
 
 describe('Qibla', () => {
   async function emitHeadings(compass, headings) {

@@ -30,6 +30,7 @@ test('poor accuracy shows the calibration hint and keeps the needle', async ({ p
 test('with location refused, Qibla uses the chosen district without asking again', async ({ page }) => {
   await openApp(page, '/', { place: null, gps: 'denied', heading: '120' });
   await page.getByRole('button', { name: 'Use GPS' }).click();
+  await page.getByTestId('place-row').first().waitFor({ timeout: 45_000 });
   await page.getByRole('textbox').fill('Bogra');
   await page.getByTestId('place-row').filter({ hasText: 'Bogura' }).first().click();
   await page.getByRole('button', { name: 'Not now' }).click();

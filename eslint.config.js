@@ -37,6 +37,19 @@ module.exports = defineConfig([
   prettierConfig,
   // tsc checks namespace members, and this rule misses some of expo-notifications' enums.
   { rules: { 'import/namespace': 'off' } },
+  {
+    settings: { 'import/internal-regex': '^@/' },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+    },
+  },
   { files: ['*.js', 'dev/*.js', 'bench/**', 'scripts/**'], languageOptions: { globals: globals.node } },
   { files: ['test/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {

@@ -11,8 +11,8 @@ export function exposeDebugFunctions(services: Services, getPendingAlarms: () =>
     pendingAlarms: () => getPendingAlarms().map(({ at, title, body, sound }) => ({ at, title, body, sound })),
     openRoute: (path: string) => router.replace(path),
     async waitForWrites() {
-      // A read is queued behind every earlier write.
-      await services.settings.loadSettings();
+      // This read is queued behind every earlier write, batched tasbih writes included.
+      await services.tasbih.listCounters();
     },
     async runSql(sql: string, databaseName = USER_DATABASE_NAME) {
       const database = await openDatabaseAsync(databaseName);

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { MonthSheet } from '@/components/pickers/MonthSheet';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { toBanglaDate } from '@/lib/domain/calendar/bangla-date';
@@ -71,9 +72,9 @@ function MonthNavigation({ month, onChange }: DateBarProps) {
         onPress={() => setIsPickerOpen(true)}
         className="flex-1 flex-row flex-wrap content-center items-center justify-center gap-x-1"
       >
-        <Text testID="month-title" aria-live="polite" variant="large" weight="bold" className="text-center">
+        <LiveText testID="month-title" variant="large" weight="bold" className="text-center">
           {formatMonth(month)}
-        </Text>
+        </LiveText>
         <Icon name="chevron-down" size={14} tone="muted" />
       </Touchable>
       <IconButton

@@ -35,7 +35,7 @@ function DuaReader({ dua, categoryId, previous, next }: DuaPage) {
   function renderPartLinks(part: DuaPart) {
     return (
       <>
-        <TasbihLink name={dua.title[language]} part={part} />
+        <TasbihLink dua={dua} part={part} />
         {part.quranRange && <QuranLink range={part.quranRange} />}
       </>
     );

@@ -7,6 +7,7 @@ import { TimeZonePill } from '@/components/times/TimeZonePill';
 import { Countdown } from '@/components/ui/Countdown';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
+import { LiveText } from '@/components/ui/LiveText';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -48,17 +49,17 @@ export function DuhaHero() {
     <HeroCard testID="duha-hero" tone={tone} className="gap-2 pb-0.5 pt-4">
       <View>
         <View className="flex-row items-center gap-2">
-          <Text
+          <LiveText
             role="heading"
             aria-level={2}
-            aria-live="polite"
+
             variant="heading"
             weight="bold"
             tone="on-hero"
             className="flex-1"
           >
             {t(`times.duha.${phase}.title`)}
-          </Text>
+          </LiveText>
           <Icon name={icon} size={24} tone="on-hero-accent" />
         </View>
         <Text tone="on-hero-muted">{t(hasDuhaWindow(day) ? `duha.hints.${phase}` : 'duha.hints.noWindow')}</Text>

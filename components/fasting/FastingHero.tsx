@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ForbiddenFastNotice } from '@/components/times/ForbiddenFastNotice';
+import { TimeZonePill } from '@/components/times/TimeZonePill';
 import { Countdown } from '@/components/ui/Countdown';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,7 +16,6 @@ import { useCurrentMinute } from '@/lib/hooks/use-clock';
 import { useFastingFormatter } from '@/lib/hooks/use-fasting-formatter';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useShare } from '@/lib/hooks/use-share';
-import { useTimeZoneMismatch } from '@/lib/hooks/use-time-zone-mismatch';
 import { useTimetable, useToday } from '@/lib/hooks/use-timetable';
 
 function FastDate({ date }: { date: CivilDate }) {
@@ -65,23 +65,14 @@ function FastProgress({ date }: { date: CivilDate }) {
 
 export function FastingHero({ event }: { event: FastingEvent }) {
   const { t } = useTranslation();
-  const { language, formatUtcOffset } = useFormatter();
   const timetable = useTimetable();
-  const hasZoneMismatch = useTimeZoneMismatch();
   const forbiddenFast = getForbiddenFast(timetable, event.date);
   const isForbidden = forbiddenFast !== null && !forbiddenFast.isConditional;
 
   return (
     <HeroCard testID="fasting-hero" tone={isForbidden ? 'danger' : 'brand'} className="py-4">
       <FastDate date={event.date} />
-      {hasZoneMismatch && (
-        <Pill
-          tone="on-hero"
-          icon="globe-outline"
-          label={t('times.placeTime', { place: timetable.place.name[language], offset: formatUtcOffset(event.at) })}
-          className="self-start"
-        />
-      )}
+      <TimeZonePill className="self-start" />
       <ForbiddenFastNotice date={event.date} />
       {/* Shown on a forbidden day too, because the local moon sighting can move that day. */}
       <View className="items-center border-t border-hero-line pt-3">

@@ -37,7 +37,7 @@ export function DuaBlock({ dua }: { dua: Dua }) {
   const title = dua.title[language];
   return (
     <QuotationFrame title={title} testID={`dua-block-${dua.id}`}>
-      <DuaView dua={dua} renderPartAction={(part) => <TasbihLink name={title} part={part} />} />
+      <DuaView dua={dua} renderPartAction={(part) => <TasbihLink dua={dua} part={part} />} />
     </QuotationFrame>
   );
 }

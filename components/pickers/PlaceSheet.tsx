@@ -28,11 +28,12 @@ export function PlaceSheet({ onClose }: { onClose: () => void }) {
   const savedPlaces = useAppSelector((state) => state.places.saved);
   const [searchText, setSearchText] = useState('');
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('districts');
-  const search = usePlaceSearch(searchText);
   const directoryQuery = useQuery({
     queryKey: ['placeDirectory'],
     queryFn: () => Promise.all([placeDirectory.listDistricts(), placeDirectory.listSuggestedCities()]),
   });
+  // On first launch the directory waits for the content database to be copied, which must not time a search out.
+  const search = usePlaceSearch(directoryQuery.isSuccess ? searchText : '');
   const selection = useMutation({ mutationFn: (place: Place) => dispatch(choosePlace(place)), onSuccess: onClose });
 
   function listGroups(districts: Place[], cities: Place[]): PlaceGroup[] {

@@ -4,6 +4,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
+import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { roundBearing } from '@/lib/domain/qibla/degrees';
 import { GUTTER } from '@/lib/theme/layout';
@@ -34,9 +35,9 @@ export function CompassHero({ bearing, sensorHeading }: CompassHeroProps) {
     <HeroCard tone={isFacing ? 'success' : 'brand'} className="items-center gap-0 overflow-hidden px-3 py-4">
       <View className="max-w-full flex-row items-center gap-2">
         {guidance && <Icon name={GUIDANCE_ICONS[guidance]} size={26} tone={tone} />}
-        <Text isFixedSize aria-live="polite" variant="figure" weight="bold" tone={tone} className="shrink text-center">
+        <LiveText isFixedSize variant="figure" weight="bold" tone={tone} className="shrink text-center">
           {t(`qibla.guidance.${guidance ?? 'starting'}`)}
-        </Text>
+        </LiveText>
       </View>
       <Icon name="caret-down" size={26} tone={tone} />
       <View

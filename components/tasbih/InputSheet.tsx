@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { type TextInputProps, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { LiveText } from '@/components/ui/LiveText';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 
 interface InputSheetProps<Value> extends Pick<TextInputProps, 'inputMode' | 'placeholder'> {
@@ -47,9 +47,9 @@ export function InputSheet<Value>(props: InputSheetProps<Value>) {
 
   const footer = isConfirmingDiscard ? (
     <>
-      <Text role="alert" weight="semibold">
+      <LiveText role="alert" weight="semibold">
         {t('tasbih.discardQuestion')}
-      </Text>
+      </LiveText>
       <View className="flex-row flex-wrap gap-2">
         <Button variant="secondary" label={t('tasbih.discard')} onPress={onClose} className="grow" />
         <Button label={t('tasbih.keepEditing')} onPress={() => setIsConfirmingDiscard(false)} className="grow" />

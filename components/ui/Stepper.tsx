@@ -5,7 +5,7 @@ import { clamp } from '@/lib/domain/math';
 import type { IntegerRange } from '@/lib/domain/settings/settings';
 
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 
 interface StepperProps {
   /** What is being changed, for the buttons' accessible names. */
@@ -30,9 +30,9 @@ export function Stepper({ label, value, valueText, range, step = 1, onChange }: 
         onPress={() => changeBy(-step)}
       />
       <View className="min-h-11 flex-1 justify-center rounded-lg bg-inset px-2">
-        <Text aria-live="polite" variant="large" weight="semibold" className="text-center">
+        <LiveText variant="large" weight="semibold" className="text-center">
           {valueText}
-        </Text>
+        </LiveText>
       </View>
       <IconButton
         isOutlined

@@ -6,6 +6,7 @@ import { useColors } from '@/lib/theme/theme-context';
 import { FONT_FAMILIES } from '@/lib/theme/typography';
 
 import { Icon, type IconName } from './Icon';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 
 interface TextFieldProps extends TextInputProps {
@@ -43,9 +44,9 @@ export function TextField({ label, isLabelHidden, error, icon, trailing, ...prop
         {trailing && <View className="absolute right-0">{trailing}</View>}
       </View>
       {error ? (
-        <Text role="alert" tone="danger">
+        <LiveText role="alert" tone="danger">
           {error}
-        </Text>
+        </LiveText>
       ) : null}
     </View>
   );

@@ -1,8 +1,10 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { getRoundProgress, type TasbihCounter } from '@/lib/domain/tasbih/counter';
+import type { DuaCounter } from '@/lib/domain/tasbih/dua-counter';
 import {
   activateCounter,
+  activateDuaCounter,
   activateUnnamedCounter,
   type CounterChanges,
   createTasbihState,
@@ -11,6 +13,7 @@ import {
   type TasbihState,
   updateActiveCounter,
 } from '@/lib/domain/tasbih/tasbih-state';
+import type { Services } from '@/lib/ports/services';
 import { persistRecord } from '@/lib/store/writes';
 
 import { useServices } from './use-services';
@@ -18,9 +21,8 @@ import { useAppDispatch } from './use-store';
 
 const TASBIH_KEY = ['tasbih'];
 
-export function useTasbihState() {
-  const { tasbih, clock } = useServices();
-  return useQuery({
+function getTasbihQuery({ tasbih, clock }: Services) {
+  return queryOptions({
     queryKey: TASBIH_KEY,
     queryFn: async () => createTasbihState(await tasbih.listCounters(), clock.getNow()),
     // Never dropped: after a failed write, the cache is the only copy of the count.
@@ -29,9 +31,14 @@ export function useTasbihState() {
   });
 }
 
+export function useTasbihState() {
+  return useQuery(getTasbihQuery(useServices()));
+}
+
 /** Each action reads the cache, not rendered props, so that taps between two renders all count. */
 export function useTasbihActions() {
-  const { clock, haptics } = useServices();
+  const services = useServices();
+  const { clock, haptics } = services;
   const dispatch = useAppDispatch();
   const queryClient = useQueryClient();
 
@@ -65,6 +72,10 @@ export function useTasbihActions() {
     setTarget: (target: number) => commitChanges({ target }),
     resumeCounter: (id: string) => commitState(activateCounter(getState(), id, clock.getNow())),
     resumeUnnamedCounter: () => commitState(activateUnnamedCounter(getState(), clock.getNow())),
+    async startDuaCount(duaCounter: DuaCounter) {
+      const state = await queryClient.ensureQueryData(getTasbihQuery(services));
+      commitState(activateDuaCounter(state, duaCounter, clock.getNow()));
+    },
     renameCounter(id: string, name: string) {
       commitState(setCounterName(getState(), id, name));
       const inactiveCounter = getState().inactive.find((counter) => counter.id === id);

@@ -1,10 +1,10 @@
 import { isValidAndroidAssetName } from 'expo/config-plugins';
 import path from 'node:path';
 
-import { getDurationSeconds } from '../sounds/audio';
-import { decodeWav } from '../sounds/wav';
 import type { SoundFile } from './native-project';
 import type { Platform } from './platform';
+import { getDurationSeconds } from '../sounds/audio';
+import { decodeWav } from '../sounds/wav';
 
 /** At or above this duration, iOS plays its default sound instead. */
 const IOS_DURATION_LIMIT_SECONDS = 30;

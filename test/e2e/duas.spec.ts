@@ -77,5 +77,6 @@ test('a dua said 100 times opens the tasbih with its count and title', async ({ 
   await openApp(page, '/dua/after-duha');
   const title = await getDuaTitle(page).textContent();
   await page.getByRole('button', { name: 'Count 100 on the tasbih' }).click();
-  await expect(page).toHaveURL(`/tasbih?target=100&name=${encodeURIComponent(title)}`);
+  await expect(page.getByTestId('counter-picker')).toContainText(title);
+  await expect(page.getByRole('radio', { name: '100' })).toBeChecked();
 });

@@ -34,7 +34,12 @@ export function findLayoutFaults(root, language) {
       // An excerpt is cut on purpose, with an ellipsis.
       if (style.textOverflow === 'ellipsis') return false;
       const box = ancestor.getBoundingClientRect();
-      const overflow = Math.max(box.left - rect.left, rect.right - box.right, box.top - rect.top, rect.bottom - box.bottom);
+      const overflow = Math.max(
+        box.left - rect.left,
+        rect.right - box.right,
+        box.top - rect.top,
+        rect.bottom - box.bottom,
+      );
       if (style.overflowX === 'hidden' && overflow > TOLERANCE_PX) return true;
     }
     return rect.left < -TOLERANCE_PX || rect.right > innerWidth + TOLERANCE_PX;
@@ -65,7 +70,8 @@ export function findLayoutFaults(root, language) {
 
   for (const control of root.querySelectorAll(['input', ...CONTROL_ROLES.map((role) => `[role=${role}]`)].join())) {
     const { width, height } = control.getBoundingClientRect();
-    if (width > 0 && Math.min(width, height) < 43.5) faults.add(`Under 44 px: ${control.ariaLabel ?? control.textContent}`);
+    if (width > 0 && Math.min(width, height) < 43.5)
+      faults.add(`Under 44 px: ${control.ariaLabel ?? control.textContent}`);
   }
   return [...faults];
 }

@@ -1,7 +1,7 @@
 import { copyFileSync, rmSync } from 'node:fs';
 
-import { getTemporaryPath } from '../support/temporary-files';
 import { openNodeDatabase } from './node-database';
+import { getTemporaryPath } from '../support/temporary-files';
 
 // expo-sqlite's file functions, on real SQLite files. An asset id is a file path.
 

@@ -1,3 +1,5 @@
+import type { Alarm, AlarmKind } from './alarm';
+import { getSelectedSound, isAdhanSafe, type SoundContext } from './sound';
 import { isRamadanDay } from '../fasting/ramadan';
 import type { DayTimes, TimeField } from '../prayer/day-times';
 import type { Timetable } from '../prayer/timetable';
@@ -5,8 +7,6 @@ import type { AlarmSound } from '../settings/settings';
 import { type CivilDate, getWeekday } from '../time/civil-date';
 import { addMinutes, type Instant } from '../time/instant';
 import { getInstantAt } from '../time/time-zone';
-import type { Alarm, AlarmKind } from './alarm';
-import { getSelectedSound, isAdhanSafe, type SoundContext } from './sound';
 
 /** How long before the end of Duha a clock time rings when it has to be moved back into the window. */
 const LATE_CLOCK_TIME_MARGIN_MIN = 15;

@@ -1,10 +1,10 @@
+import type { Alarm } from './alarm';
+import { type AlarmContext, getOccurrence, isActiveOnDate, type Occurrence } from './occurrence';
+import { getStrongestSound } from './sound';
 import type { AlarmSound } from '../settings/settings';
 import { formatIsoDate } from '../time/civil-date';
 import type { Instant } from '../time/instant';
 import { getCivilDate } from '../time/time-zone';
-import type { Alarm } from './alarm';
-import { type AlarmContext, getOccurrence, isActiveOnDate, type Occurrence } from './occurrence';
-import { getStrongestSound } from './sound';
 
 /** iOS keeps 64 pending notifications. One slot is the test alarm's, and one the notice to open the app. */
 export const ALARM_SLOT_COUNT = 62;

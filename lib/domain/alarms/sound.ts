@@ -1,10 +1,10 @@
+import type { Alarm, AlarmKind } from './alarm';
 import { isRamadanDay } from '../fasting/ramadan';
 import { FORBIDDEN_SUNSET_DURATION_MIN } from '../prayer/timeline';
 import type { Timetable } from '../prayer/timetable';
 import { ALARM_SOUNDS, type AlarmSound } from '../settings/settings';
 import type { CivilDate } from '../time/civil-date';
 import { addMinutes, type Instant } from '../time/instant';
-import type { Alarm, AlarmKind } from './alarm';
 
 const KINDS_WITH_SETTINGS_SOUND: AlarmKind[] = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha', 'iftar'];
 const DAYTIME_KINDS: AlarmKind[] = ['ishraq', 'chasht', 'duhaEnd', 'dhuhr', 'asr'];

@@ -1,6 +1,6 @@
+import type { ArticleBlock } from './block';
 import type { Source } from '../sources/source';
 import type { LocalizedText } from '../text/language';
-import type { ArticleBlock } from './block';
 
 /** In display order. */
 export const LEARN_SECTION_IDS = ['rules', 'masail', 'qa', 'sunnah', 'mistakes'] as const;

@@ -1,6 +1,6 @@
 import { createRange } from '../math';
-import { type CivilDate, createCivilDate, getDateParts, getWeekday } from '../time/civil-date';
 import { getHijriTableRange } from './hijri-date';
+import { type CivilDate, createCivilDate, getDateParts, getWeekday } from '../time/civil-date';
 
 /** A Gregorian month, as an integer count of months since January of year 0. Add or subtract to step. */
 export type CivilMonth = number;

@@ -1,8 +1,8 @@
+import { type CivilMonth, listMonthDates } from './civil-month';
+import { type HijriDate, RAMADAN_MONTH } from './hijri-date';
 import { getRamadan, MAX_RAMADAN_DAYS, type Ramadan } from '../fasting/ramadan';
 import type { Timetable } from '../prayer/timetable';
 import type { CivilDate } from '../time/civil-date';
-import { type CivilMonth, listMonthDates } from './civil-month';
-import { type HijriDate, RAMADAN_MONTH } from './hijri-date';
 
 export type DayMark =
   | 'ashura'

@@ -1,5 +1,5 @@
-import type { CivilDate, DateParts } from '../time/civil-date';
 import { FIRST_DATE, FIRST_YEAR, LONG_MONTH_FLAGS } from './umm-al-qura-table';
+import type { CivilDate, DateParts } from '../time/civil-date';
 
 /** Month 1 is Muharram. */
 export type HijriDate = DateParts;

@@ -1,5 +1,5 @@
-import type { LocalizedText } from '../text/language';
 import type { DuaSummary } from './dua';
+import type { LocalizedText } from '../text/language';
 
 /** In display order. */
 export const DUA_CATEGORY_IDS = ['daily', 'masnun', 'hisn', 'rabbana', 'ruqyah', 'fasting'] as const;

@@ -1,8 +1,8 @@
+import { hasDuhaWindow } from './morning';
 import type { Timetable } from '../prayer/timetable';
 import type { CivilDate } from '../time/civil-date';
 import { addMinutes, type Instant } from '../time/instant';
 import { getCivilDate } from '../time/time-zone';
-import { hasDuhaWindow } from './morning';
 
 export const DUHA_LAST_CALL_MIN = 15;
 

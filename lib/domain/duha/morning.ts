@@ -1,6 +1,6 @@
+import { getDahwaKubra } from './dahwa-kubra';
 import type { DayTimes } from '../prayer/day-times';
 import type { Instant } from '../time/instant';
-import { getDahwaKubra } from './dahwa-kubra';
 
 /** Includes `start` and excludes `end`. */
 export interface MorningSegment {

@@ -1,10 +1,10 @@
 import { clamp, createRange } from '../math';
-import type { DayTimes } from '../prayer/day-times';
-import { getSunAltitude } from '../sun/sun-altitude';
-import type { Instant } from '../time/instant';
 import { getDahwaKubra } from './dahwa-kubra';
 import { hasDuhaWindow, listMorningSegments, type MorningSegment } from './morning';
 import { getHorizonAltitude } from './sun-status';
+import type { DayTimes } from '../prayer/day-times';
+import { getSunAltitude } from '../sun/sun-altitude';
+import type { Instant } from '../time/instant';
 
 /** On a linear time axis, the 5 minutes of zawal are 2 to 4 points wide on a phone. */
 export const MIN_FORBIDDEN_WIDTH = 12;

@@ -1,10 +1,10 @@
+import { type ForbiddenFast, getForbiddenFast } from './forbidden-fasts';
+import { getCurrentOrNextRamadan, getRamadan } from './ramadan';
 import { type CivilMonth, getMonthParts, listMonthDates } from '../calendar/civil-month';
 import { getHijriTableRange, HIJRI_YEAR_RANGE, type HijriDate, RAMADAN_MONTH } from '../calendar/hijri-date';
 import type { DayTimes } from '../prayer/day-times';
 import type { Timetable } from '../prayer/timetable';
 import { type CivilDate, createCivilDate } from '../time/civil-date';
-import { type ForbiddenFast, getForbiddenFast } from './forbidden-fasts';
-import { getCurrentOrNextRamadan, getRamadan } from './ramadan';
 
 export interface FastingRow {
   /** The day of Ramadan, or of the Gregorian year. */

@@ -1,3 +1,4 @@
+import { type DistrictData, OFFICIAL_CALENDAR_TZ, type OfficialRamadanRow } from './district-data';
 import { METHOD_ANGLES } from '../prayer/methods';
 import type { ResolvedSettings } from '../settings/automatic-settings';
 import type { Ephemeris } from '../sun/ephemeris';
@@ -6,7 +7,6 @@ import { createObserver, createSunPath } from '../sun/sun-path';
 import type { CivilDate } from '../time/civil-date';
 import { addMinutes, ceilToMinute, floorToMinute, type Instant } from '../time/instant';
 import { getInstantAt } from '../time/time-zone';
-import { type DistrictData, OFFICIAL_CALENDAR_TZ, type OfficialRamadanRow } from './district-data';
 
 /** Whole minutes. */
 export interface FastingTimes {

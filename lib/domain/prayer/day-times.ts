@@ -1,10 +1,10 @@
+import type { Daylight } from './daylight';
+import { computeAsr, computeIsha, type PrayerEvent } from './prayer-events';
 import type { FastingTimes } from '../fasting/fasting-times';
 import type { Coordinates } from '../place/place';
 import type { ResolvedSettings } from '../settings/automatic-settings';
 import type { CivilDate } from '../time/civil-date';
 import { addMinutes, ceilToMinute, floorToMinute, type Instant } from '../time/instant';
-import type { Daylight } from './daylight';
-import { computeAsr, computeIsha, type PrayerEvent } from './prayer-events';
 
 export const PRAYERS = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
 export type Prayer = (typeof PRAYERS)[number];

@@ -1,10 +1,10 @@
+import type { Daylight } from './daylight';
+import { ASR_SHADOW_FACTORS, ISHA_INTERVAL_MIN, METHOD_ANGLES, RAMADAN_ISHA_INTERVAL_MIN } from './methods';
 import { RAMADAN_MONTH, toHijriDate } from '../calendar/hijri-date';
 import type { ResolvedSettings } from '../settings/automatic-settings';
 import { findAsr, findDawn, findDusk } from '../sun/sun-events';
 import type { CivilDate } from '../time/civil-date';
 import { addMinutes, ceilToMinute, type Instant, MINUTE_MS } from '../time/instant';
-import type { Daylight } from './daylight';
-import { ASR_SHADOW_FACTORS, ISHA_INTERVAL_MIN, METHOD_ANGLES, RAMADAN_ISHA_INTERVAL_MIN } from './methods';
 
 const FALLBACK_NIGHT_FRACTION = 1 / 7;
 const MIN_ASR_DELAY_MS = 5 * MINUTE_MS;

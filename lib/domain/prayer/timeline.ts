@@ -1,8 +1,8 @@
+import { type DayTimes, type Prayer, PRAYERS, type TimeField } from './day-times';
+import type { Timetable } from './timetable';
 import type { CivilDate } from '../time/civil-date';
 import { addMinutes, type Instant } from '../time/instant';
 import { getCivilDate, getInstantAt } from '../time/time-zone';
-import { type DayTimes, type Prayer, PRAYERS, type TimeField } from './day-times';
-import type { Timetable } from './timetable';
 
 export const VOLUNTARY_PRAYERS = ['ishraq', 'chasht', 'awwabin', 'tahajjud'] as const;
 export const FORBIDDEN_PERIODS = ['forbiddenSunrise', 'forbiddenZawal', 'forbiddenSunset'] as const;

@@ -1,3 +1,6 @@
+import { computeDayTimes, type DayBasis, type DayTimes } from './day-times';
+import { createDaylightResolver } from './daylight';
+import { computeFajr } from './prayer-events';
 import { type HijriDate, toHijriDate } from '../calendar/hijri-date';
 import type { DistrictData, OfficialRamadanRow } from '../fasting/district-data';
 import { computeFastingTimes } from '../fasting/fasting-times';
@@ -9,9 +12,6 @@ import { createObserver } from '../sun/sun-path';
 import type { CivilDate } from '../time/civil-date';
 import type { Instant } from '../time/instant';
 import { getCivilDate } from '../time/time-zone';
-import { computeDayTimes, type DayBasis, type DayTimes } from './day-times';
-import { createDaylightResolver } from './daylight';
-import { computeFajr } from './prayer-events';
 
 export interface TimetableInput {
   place: Place;

@@ -1,5 +1,5 @@
-import { DEGREE } from '../sun/angle';
 import { normalizeDegrees } from './degrees';
+import { DEGREE } from '../sun/angle';
 
 /** Android reports a heading about every 200 ms, so a shorter constant would show each step. */
 const TIME_CONSTANT_MS = 200;

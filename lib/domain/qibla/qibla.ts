@@ -1,6 +1,6 @@
+import { normalizeDegrees } from './degrees';
 import type { Coordinates } from '../place/place';
 import { DEGREE } from '../sun/angle';
-import { normalizeDegrees } from './degrees';
 
 export const KAABA: Coordinates = { lat: 21.4225, lon: 39.8262 };
 

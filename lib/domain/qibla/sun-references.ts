@@ -1,11 +1,11 @@
+import { getTurnAngle } from './degrees';
+import { getBearing, KAABA } from './qibla';
 import type { Coordinates } from '../place/place';
 import type { DayTimes } from '../prayer/day-times';
 import { DEGREE } from '../sun/angle';
 import { getSunAltitude } from '../sun/sun-altitude';
 import { computeSunPosition } from '../sun/sun-position';
 import { DAY_MS, type Instant } from '../time/instant';
-import { getTurnAngle } from './degrees';
-import { getBearing, KAABA } from './qibla';
 
 /** Above this altitude, a person cannot tell which way the sun lies. */
 const MAX_SUN_ALTITUDE = 65;

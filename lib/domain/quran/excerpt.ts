@@ -1,7 +1,7 @@
 import { clamp } from '../math';
-import { foldText } from '../search/fold';
 import { parseQuranQuery } from './query';
 import { listWordVariants } from './word-variants';
+import { foldText } from '../search/fold';
 
 const ELLIPSIS = '…';
 const OPENING_WORD_COUNT = 12;

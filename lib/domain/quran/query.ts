@@ -1,6 +1,6 @@
+import { foldSurahName, isArticle } from './surah-name';
 import { foldText } from '../search/fold';
 import { toPhoneticKey } from '../search/phonetic';
-import { foldSurahName, isArticle } from './surah-name';
 
 /** A surah number, or the output of `foldSurahName`. */
 export type SurahTerm = number | string;

@@ -1,5 +1,5 @@
-import { toLatinDigits } from '../text/digits';
 import { applyReplacements, type Replacement } from './replacements';
+import { toLatinDigits } from '../text/digits';
 
 // Every pattern matches NFKD text. Escapes stand for characters that are invisible or that editors normalise.
 

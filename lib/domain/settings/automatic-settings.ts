@@ -1,5 +1,5 @@
-import type { Place } from '../place/place';
 import type { AsrSchool, Method, Settings } from './settings';
+import type { Place } from '../place/place';
 
 /** Minutes, or the Islamic Foundation's rule: dawn on the district's east edge and sunset on its west edge. */
 export type Precaution = number | 'district';

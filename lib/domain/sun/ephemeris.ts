@@ -1,6 +1,6 @@
 import { memoize } from '../memoize';
-import { DAY_MS, type Instant } from '../time/instant';
 import { computeSunPosition } from './sun-position';
+import { DAY_MS, type Instant } from '../time/instant';
 
 /** A cubic through positions this far apart stays within 0.1 arcseconds of the series. */
 const NODE_INTERVAL_MS = 4 * DAY_MS;

@@ -1,8 +1,8 @@
 import { memoize } from '../memoize';
 import type { CivilDate } from '../time/civil-date';
 import { DAY_MS } from '../time/instant';
-import { getUtcOffsetRange } from '../time/utc-offset-range';
 import { getUtcOffsetMinutes, MINUTES_PER_DAY } from '../time/time-zone';
+import { getUtcOffsetRange } from '../time/utc-offset-range';
 
 /** Days since 1970-01-01 in local mean solar time. One behind the civil date in Apia and Kiritimati. */
 export type SolarDay = number;

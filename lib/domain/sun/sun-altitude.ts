@@ -1,9 +1,9 @@
 import { clamp } from '../math';
-import type { Coordinates } from '../place/place';
-import { DAY_MS, type Instant } from '../time/instant';
 import { DEGREE } from './angle';
 import { createEphemeris } from './ephemeris';
 import { createObserver, createSunPath, getSinAltitude } from './sun-path';
+import type { Coordinates } from '../place/place';
+import { DAY_MS, type Instant } from '../time/instant';
 
 const ephemeris = createEphemeris();
 

@@ -1,8 +1,8 @@
-import { HOUR_MS, type Instant, SECOND_MS } from '../time/instant';
 import { DEGREE } from './angle';
 import { getEquationOfTimeMs, getSinDeclination } from './ephemeris';
 import { getParallaxCorrection, getSinAltitude, type SunPath } from './sun-path';
 import { MS_PER_RADIAN } from './sun-position';
+import { HOUR_MS, type Instant, SECOND_MS } from '../time/instant';
 
 /** The sign of the hour angle. */
 type Direction = typeof RISING | typeof SETTING;

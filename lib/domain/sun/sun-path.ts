@@ -1,5 +1,3 @@
-import type { Coordinates } from '../place/place';
-import { DAY_MS, type Instant } from '../time/instant';
 import { ARCSECOND, DEGREE } from './angle';
 import {
   createEphemeris,
@@ -10,6 +8,8 @@ import {
 } from './ephemeris';
 import type { SolarDay } from './solar-day';
 import { MS_PER_RADIAN } from './sun-position';
+import type { Coordinates } from '../place/place';
+import { DAY_MS, type Instant } from '../time/instant';
 
 const SOLAR_PARALLAX = 8.794 * ARCSECOND;
 

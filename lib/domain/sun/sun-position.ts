@@ -1,6 +1,6 @@
-import { DAY_MS, type Instant, SECOND_MS } from '../time/instant';
 import { ARCSECOND, DEGREE, FULL_TURN, normalizeAngle } from './angle';
 import { computeEarthLongitude } from './earth-longitude';
+import { DAY_MS, type Instant, SECOND_MS } from '../time/instant';
 
 /** The sun's apparent geocentric position. */
 export interface SunPosition {

@@ -1,5 +1,6 @@
-import type { Instant } from '../time/instant';
 import { DEFAULT_TARGET, type TasbihCounter } from './counter';
+import type { DuaCounter } from './dua-counter';
+import type { Instant } from '../time/instant';
 
 /** `active` is held apart from `inactive`, so that a tap costs the same with any number of counters. */
 export interface TasbihState {
@@ -52,6 +53,18 @@ export function activateUnnamedCounter(state: TasbihState, now: Instant): Tasbih
   const unnamedCounter = getAllCounters(state).find(({ name }) => name === null);
   if (unnamedCounter) return activateCounter(state, unnamedCounter.id, now);
   return { active: createUnnamedCounter(getNextTimestamp(state, now)), inactive: getAllCounters(state) };
+}
+
+/** Resumes the dua's counter, or starts it from zero if it is new or its last recitation ended on the target. */
+export function activateDuaCounter(state: TasbihState, duaCounter: DuaCounter, now: Instant): TasbihState {
+  const counters = getAllCounters(state);
+  const counter = counters.find(({ id }) => id === duaCounter.id) ?? { ...duaCounter, count: 0 };
+  const { target } = duaCounter;
+  const count = counter.count === target ? 0 : counter.count;
+  return {
+    active: { ...counter, target, count, updatedAt: getNextTimestamp(state, now) },
+    inactive: counters.filter((other) => other !== counter),
+  };
 }
 
 /** Keeps `updatedAt`, so that renaming a counter does not activate it. */

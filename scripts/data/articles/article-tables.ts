@@ -2,10 +2,10 @@ import type { Database } from 'node-sqlite3-wasm';
 
 import type { Article, ArticleSummary } from '@/lib/domain/articles/article';
 
-import { writeDocumentTable, writeSearchEntries } from '../content/document-table';
-import { readYamlFiles } from '../content/yaml-files';
 import { parseArticles } from './articles';
 import { toSearchTexts } from './search-texts';
+import { writeDocumentTable, writeSearchEntries } from '../content/document-table';
+import { readYamlFiles } from '../content/yaml-files';
 
 function toArticleSummary({ id, sectionId, icon, title, summary }: Article): ArticleSummary {
   return { id, sectionId, icon, title, summary };

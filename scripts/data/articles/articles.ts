@@ -4,11 +4,11 @@ import * as v from 'valibot';
 
 import { LEARN_SECTION_IDS, type Article } from '@/lib/domain/articles/article';
 
+import { createBlockSchema, type ReferenceTargets } from './block-schema';
 import { findDuplicates } from '../content/duplicates';
 import { AliasesSchema, BanglaTextSchema, createListSchema, LocalizedTextSchema, TextSchema } from '../content/schemas';
 import { createSourcesSchema } from '../content/source-schema';
 import { assertNoErrors, parseYamlFiles, type YamlFile } from '../content/yaml-files';
-import { createBlockSchema, type ReferenceTargets } from './block-schema';
 
 export interface ArticleEntry extends Article {
   aliases: string[];

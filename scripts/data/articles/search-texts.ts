@@ -1,8 +1,8 @@
 import type { ArticleBody } from '@/lib/domain/articles/article';
 import type { ArticleBlock } from '@/lib/domain/articles/block';
 
-import type { SearchTexts } from '../content/document-table';
 import type { ArticleEntry } from './articles';
+import type { SearchTexts } from '../content/document-table';
 
 function listBlockTexts(block: ArticleBlock): string[] {
   switch (block.kind) {

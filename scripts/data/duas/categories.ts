@@ -3,12 +3,12 @@ import * as v from 'valibot';
 import { DUA_CATEGORY_IDS, type DuaCategory, type DuaCategoryId, type DuaGroup } from '@/lib/domain/duas/category';
 import type { Dua } from '@/lib/domain/duas/dua';
 
+import type { DuaEntry } from './entries';
+import { toDuaSummary } from './summary';
 import { createParserSchema } from '../../parser-schema';
 import { findDuplicates } from '../content/duplicates';
 import { createListSchema, IdSchema, LocalizedTextSchema } from '../content/schemas';
 import { assertNoErrors, parseYamlFiles, type YamlFile } from '../content/yaml-files';
-import type { DuaEntry } from './entries';
-import { toDuaSummary } from './summary';
 
 export const CATEGORY_DIRECTORY = 'duas/categories';
 

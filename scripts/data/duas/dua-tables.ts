@@ -3,11 +3,11 @@ import type { Database } from 'node-sqlite3-wasm';
 import type { DuaCategory, DuaCategorySummary } from '@/lib/domain/duas/category';
 import type { CategorizedDua } from '@/lib/ports/dua-repository';
 
-import { writeDocumentTable, writeSearchEntries, type SearchTexts } from '../content/document-table';
-import { readYamlFiles } from '../content/yaml-files';
 import { CATEGORY_DIRECTORY, listCategoryIds, listDuaIds, parseCategories } from './categories';
 import { parseDuaEntries, type DuaEntry } from './entries';
 import { toDuaSummary } from './summary';
+import { writeDocumentTable, writeSearchEntries, type SearchTexts } from '../content/document-table';
+import { readYamlFiles } from '../content/yaml-files';
 
 function toSearchTexts({ title, aliases, usage, parts }: DuaEntry): SearchTexts {
   return {

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import { DUA_KINDS, type Dua, type DuaPart } from '@/lib/domain/duas/dua';
 
+import { VowelledArabicSchema } from './arabic-schema';
 import { findDuplicates } from '../content/duplicates';
 import { createPassageSchema } from '../content/quran-schemas';
 import {
@@ -17,7 +18,6 @@ import {
 } from '../content/schemas';
 import { createSourcesSchema } from '../content/source-schema';
 import { assertNoErrors, parseYamlFiles, type YamlFile } from '../content/yaml-files';
-import { VowelledArabicSchema } from './arabic-schema';
 
 export interface DuaEntry extends Dua {
   aliases: string[];

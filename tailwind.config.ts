@@ -24,6 +24,8 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset's declaration file is not a module.
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Phones have no CSS reset, so the browser preview gets none either.
+  corePlugins: { preflight: false },
   theme: {
     colors: { transparent: 'transparent', ...Object.fromEntries(colors) },
     fontSize: Object.fromEntries(fontSizes),

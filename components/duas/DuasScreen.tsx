@@ -1,11 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { BookmarksLink } from '@/components/reader/BookmarksLink';
 import { CollectionTile } from '@/components/reader/CollectionTile';
 import { SearchableContent } from '@/components/reader/SearchableContent';
 import { TabScreen } from '@/components/shell/Screen';
-import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { TileGrid } from '@/components/ui/TileGrid';
 import type { DuaCategorySummary } from '@/lib/domain/duas/category';
@@ -37,16 +36,8 @@ export function DuasScreen() {
   const { t } = useTranslation();
   const { duas } = useServices();
   const categoriesQuery = useQuery({ queryKey: ['duas', 'categories'], queryFn: () => duas.listCategories() });
-  const bookmarksButton = (
-    <IconButton
-      isOutlined
-      icon="bookmarks-outline"
-      label={t('navigation.bookmarks')}
-      onPress={() => router.navigate('/bookmarks')}
-    />
-  );
   return (
-    <TabScreen title={t('navigation.duas')} actions={bookmarksButton}>
+    <TabScreen title={t('navigation.duas')} actions={<BookmarksLink />}>
       <SearchableContent
         label={t('duas.search')}
         noResultsMessage={t('duas.noResultsMessage')}

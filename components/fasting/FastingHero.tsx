@@ -6,7 +6,6 @@ import { TimeZonePill } from '@/components/times/TimeZonePill';
 import { Countdown } from '@/components/ui/Countdown';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconButton } from '@/components/ui/IconButton';
-import { Pill } from '@/components/ui/Pill';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { getForbiddenFast } from '@/lib/domain/fasting/forbidden-fasts';

@@ -1,14 +1,14 @@
-import { useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { ReaderText } from '@/components/reader/ReaderText';
-import { useContentStyle } from '@/components/shell/use-content-style';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Table, TableHead, TableRow } from '@/components/ui/Table';
+import { TextWidthProbe } from '@/components/ui/TextWidthProbe';
 import { useSetting } from '@/lib/hooks/use-store';
 
-/** At the default text size. */
-const MIN_COLUMN_WIDTH = 73;
-const SECTION_CARD_PADDING = 16;
+/** In line heights, at the default reader scale. */
+const MIN_COLUMN_WIDTH = 3.45;
 
 interface TableBlockProps {
   titles: string[];
@@ -49,10 +49,13 @@ function StackedTable({ titles, rows }: TableBlockProps) {
 
 /** A table whose cells are stacked, each with its column title, when the columns are too narrow for the text size. */
 export function TableBlock(props: TableBlockProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const { paddingHorizontal } = useContentStyle();
   const [readerScalePercent] = useSetting('readerScalePercent');
-  const availableWidth = width - 2 * (paddingHorizontal + SECTION_CARD_PADDING);
-  const requiredWidth = props.titles.length * MIN_COLUMN_WIDTH * fontScale * (readerScalePercent / 100);
-  return requiredWidth <= availableWidth ? <GridTable {...props} /> : <StackedTable {...props} />;
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const requiredWidth = props.titles.length * MIN_COLUMN_WIDTH * (readerScalePercent / 100);
+  return (
+    <View>
+      <TextWidthProbe onMeasure={setAvailableWidth} />
+      {requiredWidth <= availableWidth ? <GridTable {...props} /> : <StackedTable {...props} />}
+    </View>
+  );
 }

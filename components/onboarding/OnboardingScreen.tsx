@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { GpsButton } from '@/components/pickers/GpsButton';
 import { PlaceSheet } from '@/components/pickers/PlaceSheet';
+import { usePlaceDirectory } from '@/components/pickers/use-place-directory';
 import { Logo } from '@/components/shell/Logo';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -16,6 +17,8 @@ import { OnboardingStep } from './OnboardingStep';
 function PlaceStep() {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // Starts copying the content database while the user reads this screen.
+  usePlaceDirectory();
   const openPicker = () => setIsPickerOpen(true);
   return (
     <OnboardingStep

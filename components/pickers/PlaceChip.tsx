@@ -25,7 +25,7 @@ export function PlaceChip() {
         className="max-w-[55%] flex-row items-center gap-1.5 rounded-lg border border-line bg-card px-2.5"
       >
         <Icon name={place.source === 'gps' ? 'navigate-outline' : 'location-outline'} size={16} />
-        <Text weight="semibold" numberOfLines={1} className="shrink">
+        <Text isFixedSize weight="semibold" numberOfLines={1} className="shrink">
           {place.name[language]}
         </Text>
         <Icon name="chevron-down" size={14} tone="muted" />

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,29 +9,25 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Place } from '@/lib/domain/place/place';
-import { useServices } from '@/lib/hooks/use-services';
 import { useAppDispatch, useAppSelector, useSetting } from '@/lib/hooks/use-store';
 import { choosePlace } from '@/lib/store/places';
 
 import { GpsButton } from './GpsButton';
 import { GpsFailureNotice } from './GpsFailureNotice';
 import { type PlaceGroup, PlaceList } from './PlaceList';
+import { usePlaceDirectory } from './use-place-directory';
 import { usePlaceSearch } from './use-place-search';
 
 const SCOPES = ['districts', 'abroad'] as const;
 
 export function PlaceSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { placeDirectory } = useServices();
   const dispatch = useAppDispatch();
   const [language] = useSetting('language');
   const savedPlaces = useAppSelector((state) => state.places.saved);
   const [searchText, setSearchText] = useState('');
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('districts');
-  const directoryQuery = useQuery({
-    queryKey: ['placeDirectory'],
-    queryFn: () => Promise.all([placeDirectory.listDistricts(), placeDirectory.listSuggestedCities()]),
-  });
+  const directoryQuery = usePlaceDirectory();
   // On first launch the directory waits for the content database to be copied, which must not time a search out.
   const search = usePlaceSearch(directoryQuery.isSuccess ? searchText : '');
   const selection = useMutation({ mutationFn: (place: Place) => dispatch(choosePlace(place)), onSuccess: onClose });

@@ -39,7 +39,7 @@ export function SurahCard({ surah }: { surah: Surah }) {
   const [language] = useSetting('language');
   return (
     <IndexCard number={surah.number} href={`/quran/${surah.number}`} testID={`surah-${surah.number}`}>
-      <View className="flex-row flex-wrap items-center justify-between">
+      <View className="flex-row flex-wrap items-center justify-between gap-y-3">
         <Text variant="large" weight="semibold">
           {surah.name[language]}
         </Text>

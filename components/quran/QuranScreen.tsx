@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BookmarksLink } from '@/components/reader/BookmarksLink';
 import { TabScreen } from '@/components/shell/Screen';
 import { useContentStyle } from '@/components/shell/use-content-style';
-import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { SearchField } from '@/components/ui/SearchField';
 import { useQuranContents } from '@/lib/hooks/use-quran';
@@ -26,18 +25,8 @@ export function QuranScreen() {
     result: await quran.search(queryText),
   }));
 
-  const bookmarksButton = (
-    <IconButton
-      isOutlined
-      icon="bookmarks-outline"
-      tone="brand"
-      label={t('navigation.bookmarks')}
-      onPress={() => router.navigate('/bookmarks')}
-    />
-  );
-
   return (
-    <TabScreen title={t('navigation.quran')} actions={bookmarksButton}>
+    <TabScreen title={t('navigation.quran')} actions={<BookmarksLink />}>
       <View className="pb-2 pt-4" style={{ paddingHorizontal }}>
         <SearchField label={t('quran.search')} value={searchText} onChange={setSearchText} />
       </View>

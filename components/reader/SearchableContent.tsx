@@ -54,7 +54,7 @@ export function SearchableContent<Result extends { id: string }>({
 
   return (
     <>
-      <View className="pb-1 pt-3" style={{ paddingHorizontal: contentStyle.paddingHorizontal }}>
+      <View className="pb-1 pt-4" style={{ paddingHorizontal: contentStyle.paddingHorizontal }}>
         <SearchField label={label} value={searchText} onChange={setSearchText} />
       </View>
       <QueryView query={searchQuery}>

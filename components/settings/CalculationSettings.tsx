@@ -24,7 +24,7 @@ export function CalculationSettings() {
   const automatic = getAutomaticSettings(timetable.place.country);
 
   function describeTimes(source: Timetable, kinds: AlarmKind[]): string {
-    return kinds.map((kind) => `${getEventName(kind)} ${formatDayTime(source.getDay(today), kind)}`).join(' · ');
+    return kinds.map((kind) => `${getEventName(kind)} ${formatDayTime(source.getDay(today), kind)}`).join('\n');
   }
 
   function describePrecaution(precaution: Precaution): string {

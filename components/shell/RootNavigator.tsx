@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { Stack, useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useAlarmRefresh } from '@/lib/hooks/use-alarm-refresh';
@@ -9,9 +9,11 @@ import { useStackOptions } from './use-stack-options';
 
 export function RootNavigator() {
   const { scheduler } = useServices();
+  // The imported `router` throws before the first render has finished, which is when a launching tap is reported.
+  const router = useRouter();
   const hasPlace = useAppSelector((state) => state.places.current !== null);
   useAlarmRefresh();
-  useEffect(() => scheduler.subscribeToTaps((path) => router.navigate(path)), [scheduler]);
+  useEffect(() => scheduler.subscribeToTaps((path) => router.navigate(path)), [router, scheduler]);
 
   return (
     <Stack screenOptions={useStackOptions()}>

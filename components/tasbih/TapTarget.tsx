@@ -28,7 +28,7 @@ function useRingSize(): number {
 /** A quarter of the ring's size, reduced from four digits on so that the count fits inside the ring. */
 function getCountTextStyle(count: number, ringSize: number) {
   const fontSize = Math.round(ringSize * Math.min(0.25, 0.9 / String(count).length));
-  return { fontSize, lineHeight: fontSize * 1.5, marginBottom: -fontSize / 4 };
+  return { fontSize, lineHeight: fontSize * 1.5, marginBottom: -fontSize / 6 };
 }
 
 export function TapTarget({ counter }: { counter: TasbihCounter }) {

@@ -26,6 +26,7 @@ export function Button({ label, icon, variant = 'primary', isLoading, onPress, c
   return (
     <Touchable
       role="button"
+      aria-label={label}
       aria-busy={isLoading}
       onPress={isLoading ? undefined : onPress}
       className={mergeClasses(

@@ -1,8 +1,13 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
 import { ListRow, type ListRowProps } from './ListRow';
+import { TextWidthProbe } from './TextWidthProbe';
+
+/** In line heights. In a narrower row, a long word does not fit between the icon and the track. */
+const MIN_WIDTH_FOR_ICON = 9;
 
 interface SwitchRowProps extends Omit<ListRowProps, 'trailing' | 'onPress'> {
   isOn: boolean;
@@ -10,7 +15,8 @@ interface SwitchRowProps extends Omit<ListRowProps, 'trailing' | 'onPress'> {
 }
 
 /** The whole row is the switch, so the target is large and a screen reader finds one control. */
-export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps) {
+export function SwitchRow({ icon, isOn, onChange, ...props }: SwitchRowProps) {
+  const [hasRoomForIcon, setHasRoomForIcon] = useState(true);
   const track = (
     <View
       className={mergeClasses(
@@ -21,5 +27,17 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps) {
       <View className={mergeClasses('rounded-full', isOn ? 'h-6 w-6 bg-on-brand' : 'ml-1 h-4 w-4 bg-control')} />
     </View>
   );
-  return <ListRow role="switch" aria-checked={isOn} trailing={track} onPress={() => onChange(!isOn)} {...props} />;
+  return (
+    <View>
+      <TextWidthProbe onMeasure={(width) => setHasRoomForIcon(width >= MIN_WIDTH_FOR_ICON)} />
+      <ListRow
+        role="switch"
+        aria-checked={isOn}
+        icon={hasRoomForIcon ? icon : undefined}
+        trailing={track}
+        onPress={() => onChange(!isOn)}
+        {...props}
+      />
+    </View>
+  );
 }

@@ -26,9 +26,10 @@ export function TextField({ label, isLabelHidden, error, icon, trailing, ...prop
       <View className="justify-center">
         <TextInput
           aria-label={label}
+          placeholderTextColor={colors.muted}
           cursorColor={colors.brand}
           className={mergeClasses(
-            'min-h-12 rounded-lg border bg-card px-3 py-2 text-large text-ink placeholder:text-muted',
+            'min-h-12 rounded-lg border bg-card px-3 py-2 text-large text-ink',
             error ? 'border-danger' : 'border-control',
             icon && 'pl-10',
             trailing && 'pr-11',

@@ -20,6 +20,7 @@ const VIEWS = [
   { path: '/duas/ruqyah' },
   { path: '/dua/after-prayer-tasbih' },
   { path: '/learn' },
+  { path: '/learn/section/rules' },
   { path: '/learn/duha' },
   { path: '/qibla' },
   { path: '/tasbih' },

@@ -71,7 +71,7 @@ test('a return to the foreground arms every alarm again', async () => {
 
 test('a tap that launched the app opens its screen', async () => {
   const scheduler = createFakeScheduler();
-  scheduler.subscribeToTaps = (listener) => listener('/alarms');
+  jest.spyOn(scheduler, 'subscribeToTaps').mockImplementationOnce((listener) => listener('/alarms'));
   await renderApp('/', { scheduler });
   expect(await screen.findByText('No alarm is on')).toBeOnTheScreen();
 });

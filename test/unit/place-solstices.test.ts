@@ -5,20 +5,7 @@ import { DEFAULT_SETTINGS } from '@/lib/domain/settings/settings';
 import { parseIsoDate, type CivilDate } from '@/lib/domain/time/civil-date';
 
 import { openBuiltContentDatabase } from '../stand-ins/node-database';
-
-const FIELD_ORDER = [
-  'sehriEnd',
-  'fajr',
-  'sunrise',
-  'ishraqStart',
-  'chashtStart',
-  'zawalStart',
-  'dhuhr',
-  'asr',
-  'maghrib',
-  'isha',
-  'tahajjudStart',
-];
+import { findOrderViolations } from '../support/calculation';
 
 const database = openBuiltContentDatabase();
 
@@ -26,8 +13,7 @@ afterAll(() => database.closeAsync());
 
 function hasOrderedTimes(place: Place, date: CivilDate): boolean {
   const day = createTimetable({ place, settings: DEFAULT_SETTINGS, district: null }).getDay(date);
-  const instants = [...FIELD_ORDER.map((field) => day.shown[field]), day.nextFajr];
-  return instants.slice(1).every((instant, index) => instants[index] <= instant);
+  return findOrderViolations(day).length === 0;
 }
 
 test.each(['2027-06-21', '2027-12-22'])('every bundled place has ordered times on %s', async (isoDate) => {

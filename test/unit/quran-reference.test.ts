@@ -26,12 +26,12 @@ describe('getQuranArabic', () => {
   });
 
   test('numbers each verse ending of a passage', () => {
-    expect(getQuranArabic('112:1-2')).toBe(`${getQuranArabic('112:1')} \u06DD١ ${getQuranArabic('112:2')} \u06DD٢`);
+    expect(getQuranArabic('112:1-2')).toBe(`${getQuranArabic('112:1')}\u00A0\u06DD١ ${getQuranArabic('112:2')}\u00A0\u06DD٢`);
   });
 
   test('leaves a verse unnumbered when the range stops before its end', () => {
     expect(getQuranArabic('112:1:4-2:1')).toBe(
-      `${getQuranArabic('112:1:4-1:4')} \u06DD١ ${getQuranArabic('112:2:1-2:1')}`,
+      `${getQuranArabic('112:1:4-1:4')}\u00A0\u06DD١ ${getQuranArabic('112:2:1-2:1')}`,
     );
   });
 

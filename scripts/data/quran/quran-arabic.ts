@@ -1,11 +1,10 @@
 import { parseQuranReference, type QuranReference } from '@/lib/domain/quran/reference';
+import { typesetVerse } from '@/lib/domain/quran/typeset-verse';
 
 import { mapArabic } from './map-arabic';
 import { SOURCE_SURAHS } from './source-text';
 
 const HIZB_QUARTER_MARK = '\u06DE';
-const END_OF_VERSE_MARK = '\u06DD';
-const ARABIC_NUMBER_FORMAT = new Intl.NumberFormat('ar', { numberingSystem: 'arab' });
 
 function getVerseWords(surah: number, verse: number): string[] {
   const { text } = SOURCE_SURAHS[surah - 1].verses[verse - 1];
@@ -31,7 +30,7 @@ function sliceVerse({ surah, firstVerse, lastVerse, words }: QuranReference, ver
   const endIndex = words && verse === lastVerse ? words.last : verseWords.length;
   const text = verseWords.slice(startIndex, endIndex).join(' ');
   const needsEndMark = firstVerse < lastVerse && endIndex === verseWords.length;
-  return needsEndMark ? `${text} ${END_OF_VERSE_MARK}${ARABIC_NUMBER_FORMAT.format(verse)}` : text;
+  return needsEndMark ? typesetVerse({ arabic: text, verse }) : text;
 }
 
 /**

@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+
+/** A header button that opens the list of bookmarks. */
+export function BookmarksLink() {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      isOutlined
+      icon="bookmarks-outline"
+      tone="brand"
+      label={t('navigation.bookmarks')}
+      onPress={() => router.navigate('/bookmarks')}
+    />
+  );
+}

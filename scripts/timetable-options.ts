@@ -1,11 +1,11 @@
 import { parseArgs } from 'node:util';
 import * as v from 'valibot';
 
+import { type IntegerRange, isInRange } from '@/lib/domain/integer-range';
 import type { Place } from '@/lib/domain/place/place';
 import {
   ASR_SCHOOLS,
   HIJRI_OFFSET_RANGE,
-  type IntegerRange,
   ISHRAQ_WAIT_RANGE,
   METHODS,
   parseSettings,
@@ -46,11 +46,11 @@ export interface TimetableOptions {
   isJson: boolean;
 }
 
-function createNumberSchema(pattern: RegExp, typeName: string, { min, max }: IntegerRange) {
+function createNumberSchema(pattern: RegExp, typeName: string, range: IntegerRange) {
   return createParserSchema((text) => {
     const value = Number(text);
-    return pattern.test(text) && value >= min && value <= max ? value : null;
-  }, `${typeName} from ${min} to ${max}`);
+    return pattern.test(text) && isInRange(value, range) ? value : null;
+  }, `${typeName} from ${range.min} to ${range.max}`);
 }
 
 function createIntegerSchema(range: IntegerRange) {

@@ -1,4 +1,5 @@
 import { toBanglaDate } from '@/lib/domain/calendar/bangla-date';
+import { createRange } from '@/lib/domain/math';
 import type { DayTimes, TimeField } from '@/lib/domain/prayer/day-times';
 import { createTimetable, type Timetable } from '@/lib/domain/prayer/timetable';
 import { type CivilDate, formatIsoDate } from '@/lib/domain/time/civil-date';
@@ -82,6 +83,6 @@ runScript(async () => {
   const { place, settings, firstDate, dayCount, isJson } = parseTimetableOptions(args);
   const district = place.district === null ? null : (readDistrictData(place.district).get(place.district) ?? null);
   const timetable = createTimetable({ place, settings, district });
-  const dates = Array.from({ length: dayCount }, (_, index) => firstDate + index);
+  const dates = createRange(firstDate, dayCount);
   console.log(isJson ? formatJson(timetable, dates) : formatTable(timetable, dates));
 });

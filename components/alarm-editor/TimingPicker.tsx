@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Stepper } from '@/components/ui/Stepper';
 import { type Alarm, getOffsetRange } from '@/lib/domain/alarms/alarm';
-import type { IntegerRange } from '@/lib/domain/settings/settings';
+import { type IntegerRange, isInRange } from '@/lib/domain/integer-range';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 
 const OFFSET_PRESETS = [-60, -45, -30, -15, -10, -5, 0, 5, 10, 15, 30, 60];
@@ -26,7 +26,7 @@ function PresetChips({ presets, range, value, getLabel, getAccessibleLabel, onCh
   return (
     <View className="flex-row flex-wrap gap-1">
       {presets
-        .filter((preset) => range.min <= preset && preset <= range.max)
+        .filter((preset) => isInRange(preset, range))
         .map((preset) => (
           <Chip
             key={preset}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { ALL_WEEKDAYS } from '@/lib/domain/alarms/alarm';
+import { ALL_WEEKDAYS } from '@/lib/domain/time/civil-date';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 
 interface WeekdayPickerProps {

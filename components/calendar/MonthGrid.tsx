@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { type CivilMonth, DAYS_PER_WEEK, getCivilMonth, listMonthWeeks } from '@/lib/domain/calendar/civil-month';
-import { createRange } from '@/lib/domain/math';
-import { type CivilDate, FRIDAY } from '@/lib/domain/time/civil-date';
+import { type CivilMonth, getCivilMonth, listMonthWeeks } from '@/lib/domain/calendar/civil-month';
+import { ALL_WEEKDAYS, type CivilDate, FRIDAY } from '@/lib/domain/time/civil-date';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useToday } from '@/lib/hooks/use-timetable';
 import { useWindowClass } from '@/lib/hooks/use-window-class';
@@ -16,7 +15,7 @@ function WeekdayRow() {
   const { getShortWeekdayName } = useFormatter();
   return (
     <View aria-hidden className="flex-row gap-px">
-      {createRange(0, DAYS_PER_WEEK).map((weekday) => (
+      {ALL_WEEKDAYS.map((weekday) => (
         <View
           key={weekday}
           className={mergeClasses('flex-1 items-center py-1.5', weekday === FRIDAY ? 'bg-brand' : 'bg-inset')}

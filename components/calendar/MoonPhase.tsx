@@ -1,5 +1,6 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { FULL_TURN } from '@/lib/domain/sun/angle';
 import { LOGO_COLORS } from '@/lib/theme/palette';
 import { useColors } from '@/lib/theme/theme-context';
 
@@ -9,7 +10,7 @@ const SYNODIC_MONTH_DAYS = 29.53;
 
 /** The lit area, bounded by the limb and the terminator. A waxing moon is lit on the right. */
 function createLitPath(hijriDay: number): string {
-  const phaseAngle = (2 * Math.PI * hijriDay) / SYNODIC_MONTH_DAYS;
+  const phaseAngle = (FULL_TURN * hijriDay) / SYNODIC_MONTH_DAYS;
   const isWaxing = phaseAngle < Math.PI;
   const isCrescent = Math.cos(phaseAngle) > 0;
   const terminatorRadius = RADIUS * Math.abs(Math.cos(phaseAngle));

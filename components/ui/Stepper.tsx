@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { IntegerRange } from '@/lib/domain/integer-range';
 import { clamp } from '@/lib/domain/math';
-import type { IntegerRange } from '@/lib/domain/settings/settings';
 
 import { IconButton } from './IconButton';
 import { LiveText } from './LiveText';

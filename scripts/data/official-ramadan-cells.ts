@@ -1,3 +1,4 @@
+import { createRange } from '@/lib/domain/math';
 import { foldText } from '@/lib/domain/search/fold';
 import { toLatinDigits } from '@/lib/domain/text/digits';
 import { type CivilDate, createCivilDate, parseIsoDate } from '@/lib/domain/time/civil-date';
@@ -10,10 +11,7 @@ const MONTHS_BY_NAME = new Map(
   ['en', 'bn'].flatMap((locale) =>
     (['long', 'short'] as const).flatMap((width) => {
       const formatter = new Intl.DateTimeFormat(locale, { month: width, timeZone: 'UTC' });
-      return Array.from(
-        { length: 12 },
-        (_, index) => [foldText(formatter.format(Date.UTC(2000, index))), index + 1] as const,
-      );
+      return createRange(1, 12).map((month) => [foldText(formatter.format(Date.UTC(2000, month - 1))), month] as const);
     }),
   ),
 );

@@ -4,7 +4,7 @@ import { OFFICIAL_CALENDAR_TZ, type OfficialRamadanRow } from '@/lib/domain/fast
 import { MAX_RAMADAN_DAYS } from '@/lib/domain/fasting/ramadan';
 import { createTimetable } from '@/lib/domain/prayer/timetable';
 import { DEFAULT_SETTINGS } from '@/lib/domain/settings/settings';
-import { parseWholeNumber } from '@/lib/domain/text/digits';
+import { parseWholeNumberInRange } from '@/lib/domain/text/digits';
 import { type CivilDate, formatIsoDate } from '@/lib/domain/time/civil-date';
 import { type Instant, MINUTE_MS } from '@/lib/domain/time/instant';
 import { getInstantAt } from '@/lib/domain/time/time-zone';
@@ -24,8 +24,7 @@ export interface SheetRow extends Omit<OfficialRamadanRow, 'hijriYear'> {
 }
 
 function parseDayNumber(text: string): number | null {
-  const dayNumber = parseWholeNumber(text.replace(/\.0+$/, ''));
-  return dayNumber !== null && dayNumber >= 1 && dayNumber <= MAX_RAMADAN_DAYS ? dayNumber : null;
+  return parseWholeNumberInRange(text.replace(/\.0+$/, ''), { min: 1, max: MAX_RAMADAN_DAYS });
 }
 
 const cellsSchema = v.object({

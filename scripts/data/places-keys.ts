@@ -1,3 +1,4 @@
+import { createRange } from '@/lib/domain/math';
 import {
   MAX_PLACE_RESULTS,
   MIN_PHONETIC_KEY_LENGTH,
@@ -69,7 +70,7 @@ function listRecordRows(record: PlaceRecord, placeId: number): KeyRow[] {
 function listShortPrefixRows(row: KeyRow): KeyRow[] {
   const score = row.prefix_score;
   if (row.key_type !== PLACE_KEY_TYPES.spelling || score === null) return [];
-  const prefixes = Array.from({ length: SHORT_PREFIX_LENGTH }, (_, index) => row.key.slice(0, index + 1));
+  const prefixes = createRange(1, SHORT_PREFIX_LENGTH).map((length) => row.key.slice(0, length));
   return prefixes.map((key) => ({ ...row, key, exact_score: score, prefix_score: null }));
 }
 

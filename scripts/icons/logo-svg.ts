@@ -1,3 +1,4 @@
+import { DEGREE } from '@/lib/domain/sun/angle';
 import { LOGO_COLORS } from '@/lib/theme/palette';
 
 const CANVAS_SIZE = 1024;
@@ -26,7 +27,7 @@ export interface LogoOptions {
 
 /** `degrees` runs clockwise from the left, as the sun does. */
 function getPointOnCircle(center: Point, radius: number, degrees: number): Point {
-  const radians = (degrees * Math.PI) / 180;
+  const radians = degrees * DEGREE;
   return { x: center.x - radius * Math.cos(radians), y: center.y - radius * Math.sin(radians) };
 }
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { ALARM_KINDS, ALL_WEEKDAYS, getOffsetRange } from '@/lib/domain/alarms/alarm';
+import { ALARM_KINDS, getOffsetRange } from '@/lib/domain/alarms/alarm';
 import { getOccurrence, isActiveOnDate } from '@/lib/domain/alarms/occurrence';
 import { getNextOccurrence, planAlarms } from '@/lib/domain/alarms/planner';
 import { isRamadanDay } from '@/lib/domain/fasting/ramadan';
@@ -8,6 +8,7 @@ import { createRange } from '@/lib/domain/math';
 import { getTimelineState } from '@/lib/domain/prayer/timeline';
 import { createTimetable } from '@/lib/domain/prayer/timetable';
 import { DEFAULT_SETTINGS, METHODS } from '@/lib/domain/settings/settings';
+import { ALL_WEEKDAYS } from '@/lib/domain/time/civil-date';
 import { DAY_MS } from '@/lib/domain/time/instant';
 import { buildNotifications } from '@/lib/i18n/notifications';
 

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@/lib/domain/place/place';
 import { toCurrentTimeZoneId } from '@/lib/domain/place/time-zone-aliases';
+import { DEGREE } from '@/lib/domain/sun/angle';
 import type { PlaceDirectory } from '@/lib/ports/place-search';
 
 import { toPlace, type PlaceRow } from './place-rows';
@@ -28,7 +29,7 @@ async function findNearestPlace(
      WHERE can_name_fix AND (?4 IS NULL OR boundary_tz = ?4)
      ORDER BY north * north + east * east
      LIMIT 1`,
-    [lat, lon, Math.cos((lat * Math.PI) / 180), timeZone],
+    [lat, lon, Math.cos(lat * DEGREE), timeZone],
   );
   return row && { row, distanceKm: Math.hypot(row.north, row.east) * KM_PER_DEGREE };
 }

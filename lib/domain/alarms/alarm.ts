@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
-import { ALARM_SOUNDS, type AlarmSound, createIntegerSchema, type IntegerRange } from '../settings/settings';
+import { createIntegerSchema, type IntegerRange } from '../integer-range';
+import { ALARM_SOUNDS, type AlarmSound } from '../settings/settings';
+import { ALL_WEEKDAYS } from '../time/civil-date';
 import { MINUTES_PER_DAY } from '../time/time-zone';
 
 /** In the order of a day. */
@@ -19,8 +21,6 @@ export const ALARM_KINDS = [
   'tahajjud',
 ] as const;
 export type AlarmKind = (typeof ALARM_KINDS)[number];
-
-export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 export interface Alarm {
   kind: AlarmKind;

@@ -1,3 +1,4 @@
+import type { IntegerRange } from '../integer-range';
 import { createRange } from '../math';
 import { getHijriTableRange } from './hijri-date';
 import { type CivilDate, createCivilDate, getDateParts, getWeekday } from '../time/civil-date';
@@ -5,7 +6,7 @@ import { type CivilDate, createCivilDate, getDateParts, getWeekday } from '../ti
 /** A Gregorian month, as an integer count of months since January of year 0. Add or subtract to step. */
 export type CivilMonth = number;
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 const MONTHS_PER_YEAR = 12;
 
 /** `month` 1 is January. */
@@ -51,7 +52,7 @@ export function getBrowsableMonthRange(hijriOffset: number): { min: CivilMonth; 
 }
 
 /** The first and last Gregorian years, inclusive, that overlap the Hijri table. */
-export function getBrowsableYearRange(hijriOffset: number): { min: number; max: number } {
+export function getBrowsableYearRange(hijriOffset: number): IntegerRange {
   const { min, max } = getHijriTableRange(hijriOffset);
   return { min: getDateParts(min).year, max: getDateParts(max).year };
 }

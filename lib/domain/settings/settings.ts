@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { createRange } from '../math';
+import { createIntegerSchema, type IntegerRange } from '../integer-range';
 import { LANGUAGES } from '../text/language';
 
 export const METHODS = ['karachi', 'mwl', 'isna', 'egypt', 'ummAlQura'] as const;
@@ -13,23 +13,10 @@ export type Method = (typeof METHODS)[number];
 export type AsrSchool = (typeof ASR_SCHOOLS)[number];
 export type AlarmSound = (typeof ALARM_SOUNDS)[number];
 
-export interface IntegerRange {
-  min: number;
-  max: number;
-}
-
 export const HIJRI_OFFSET_RANGE: IntegerRange = { min: -2, max: 2 };
 export const PRECAUTION_RANGE: IntegerRange = { min: 0, max: 10 };
 export const ISHRAQ_WAIT_RANGE: IntegerRange = { min: 10, max: 30 };
 export const READER_SCALE_RANGE: IntegerRange = { min: 80, max: 180 };
-
-export function listRangeValues({ min, max }: IntegerRange): number[] {
-  return createRange(min, max - min + 1);
-}
-
-export function createIntegerSchema({ min, max }: IntegerRange) {
-  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
-}
 
 /** Null means automatic: the value follows the place's country. */
 function allowAutomatic<Schema extends v.GenericSchema>(schema: Schema) {

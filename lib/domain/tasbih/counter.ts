@@ -1,4 +1,5 @@
-import { parseWholeNumber } from '../text/digits';
+import { isInRange } from '../integer-range';
+import { parseWholeNumberInRange } from '../text/digits';
 import type { Instant } from '../time/instant';
 
 export interface TasbihCounter {
@@ -33,13 +34,11 @@ export function getRoundProgress({ count, target }: TasbihCounter): RoundProgres
 
 /** Accepts Bangla or Latin digits. Returns null unless `text` is a whole number in `TARGET_RANGE`. */
 export function parseTarget(text: string): number | null {
-  const target = parseWholeNumber(text);
-  return target !== null && target >= TARGET_RANGE.min && target <= TARGET_RANGE.max ? target : null;
+  return parseWholeNumberInRange(text, TARGET_RANGE);
 }
 
 /** Returns the trimmed name, or null if its length in code points is outside `NAME_LENGTH_RANGE`. */
 export function parseCounterName(text: string): string | null {
   const name = text.trim();
-  const { length } = [...name];
-  return length >= NAME_LENGTH_RANGE.min && length <= NAME_LENGTH_RANGE.max ? name : null;
+  return isInRange([...name].length, NAME_LENGTH_RANGE) ? name : null;
 }

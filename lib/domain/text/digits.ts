@@ -1,3 +1,4 @@
+import { type IntegerRange, isInRange } from '../integer-range';
 import type { Language } from './language';
 
 const BANGLA_DIGITS = '০১২৩৪৫৬৭৮৯';
@@ -15,4 +16,9 @@ export function toLatinDigits(text: string): string {
 export function parseWholeNumber(text: string): number | null {
   const digits = toLatinDigits(text).trim();
   return /^(\d+|\d{1,3}(,\d{2,3})*,\d{3})$/.test(digits) ? Number(digits.replaceAll(',', '')) : null;
+}
+
+export function parseWholeNumberInRange(text: string, range: IntegerRange): number | null {
+  const value = parseWholeNumber(text);
+  return value !== null && isInRange(value, range) ? value : null;
 }

@@ -10,6 +10,7 @@ export interface DateParts {
   day: number;
 }
 
+export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 export const FRIDAY = 5;
 const EPOCH_WEEKDAY = 4;
 

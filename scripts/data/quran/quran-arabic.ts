@@ -1,3 +1,4 @@
+import { createRange } from '@/lib/domain/math';
 import { parseQuranReference, type QuranReference } from '@/lib/domain/quran/reference';
 import { typesetVerse } from '@/lib/domain/quran/typeset-verse';
 
@@ -46,7 +47,7 @@ export function getQuranArabic(referenceText: string): string {
   if (rangeError) throw new Error(`Quran reference "${referenceText}" does not exist: ${rangeError}.`);
 
   const verseCount = reference.lastVerse - reference.firstVerse + 1;
-  return Array.from({ length: verseCount }, (_, index) => sliceVerse(reference, reference.firstVerse + index)).join(
-    ' ',
-  );
+  return createRange(reference.firstVerse, verseCount)
+    .map((verse) => sliceVerse(reference, verse))
+    .join(' ');
 }

@@ -93,12 +93,13 @@ function MonthNavigation({ month, onChange }: DateBarProps) {
 /** Names the month in all three calendars, and changes it. */
 export function DateBar({ month, onChange }: DateBarProps) {
   const { t } = useTranslation();
+  const { labelBanglaDate } = useFormatter();
   const { formatMonthSpan } = useCalendarFormatter();
   const timetable = useTimetable();
   const today = useToday();
   const dates = listMonthDates(month);
   const hijriDates = dates.map(timetable.getHijriDate).filter((hijriDate) => hijriDate !== null);
-  const banglaKey = timetable.place.country === 'BD' ? 'format.banglaDate' : 'format.banglaDateAbroad';
+  const banglaMonthSpan = formatMonthSpan('bangla', dates.map(toBanglaDate));
 
   return (
     <View className="gap-3">
@@ -110,7 +111,7 @@ export function DateBar({ month, onChange }: DateBarProps) {
               {t('format.hijriDate', { date: formatMonthSpan('hijri', hijriDates) })}
             </Text>
           )}
-          <Text tone="muted">{t(banglaKey, { date: formatMonthSpan('bangla', dates.map(toBanglaDate)) })}</Text>
+          <Text tone="muted">{labelBanglaDate(banglaMonthSpan, timetable.place.country)}</Text>
         </View>
         <TodayBadge today={today} onPress={() => onChange(getCivilMonth(today))} />
       </View>

@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { Article } from '@/lib/domain/articles/article';
 import { selectBody } from '@/lib/domain/articles/body';
-import { localizeDigits } from '@/lib/domain/text/digits';
+import { localizeDigits, padToTwoDigits } from '@/lib/domain/text/digits';
 import { useSetting } from '@/lib/hooks/use-store';
 
 import { BlockView } from './BlockView';
@@ -45,7 +45,7 @@ export function ArticleView({ article, onSectionLayout }: ArticleViewProps) {
         <Card key={index} className="gap-4" onLayout={(event) => onSectionLayout(index, event.nativeEvent.layout.y)}>
           <View className="border-b border-line pb-2">
             <Text weight="bold" tone="brand">
-              {localizeDigits(String(index + 1).padStart(2, '0'), body.language)}
+              {localizeDigits(padToTwoDigits(index + 1), body.language)}
             </Text>
             <ReaderText role="heading" aria-level={3} variant="heading" weight="bold">
               {heading}

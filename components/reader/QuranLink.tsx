@@ -5,6 +5,8 @@ import type { NamedVerseRange } from '@/lib/domain/sources/source';
 import { useSetting } from '@/lib/hooks/use-store';
 import { formatVerseRange } from '@/lib/i18n/sources';
 
+import { getVerseHref } from './verse-href';
+
 /** Opens the Quran reader at the first verse of `range`. */
 export function QuranLink({ range }: { range: NamedVerseRange }) {
   const [language] = useSetting('language');
@@ -13,7 +15,7 @@ export function QuranLink({ range }: { range: NamedVerseRange }) {
       variant="secondary"
       icon="book-outline"
       label={formatVerseRange(range, language)}
-      onPress={() => router.navigate(`/quran/${range.surah}?verse=${range.firstVerse}`)}
+      onPress={() => router.navigate(getVerseHref({ surah: range.surah, verse: range.firstVerse }))}
     />
   );
 }

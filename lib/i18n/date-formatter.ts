@@ -47,9 +47,12 @@ export function createDateFormatter(language: Language) {
   }
 
   /** West Bengal's calendar differs, so outside Bangladesh the date is named as Bangladesh's. */
+  function labelBanglaDate(dateText: string, country: string): string {
+    return t(country === 'BD' ? 'format.banglaDate' : 'format.banglaDateAbroad', { date: dateText });
+  }
+
   function formatBanglaDate(date: CivilDate, country: string): string {
-    const key = country === 'BD' ? 'format.banglaDate' : 'format.banglaDateAbroad';
-    return t(key, { date: formatDateParts('bangla', toBanglaDate(date)) });
+    return labelBanglaDate(formatDateParts('bangla', toBanglaDate(date)), country);
   }
 
   return {
@@ -59,6 +62,7 @@ export function createDateFormatter(language: Language) {
     formatDate,
     formatShortDate,
     formatHijriDate,
+    labelBanglaDate,
     formatBanglaDate,
   };
 }

@@ -1,7 +1,7 @@
 import { ALARM_TIME_FIELDS } from '@/lib/domain/alarms/occurrence';
 import type { DayTimes } from '@/lib/domain/prayer/day-times';
 import type { Period } from '@/lib/domain/prayer/timeline';
-import { localizeDigits } from '@/lib/domain/text/digits';
+import { localizeDigits, padToTwoDigits } from '@/lib/domain/text/digits';
 import type { Language } from '@/lib/domain/text/language';
 import { type Instant, MINUTE_MS, SECOND_MS } from '@/lib/domain/time/instant';
 import { getMinuteOfDay, getUtcOffsetMinutes } from '@/lib/domain/time/time-zone';
@@ -10,10 +10,6 @@ import { END_EVENTS, type EventKind, getDayPart } from './day-part';
 import { i18n } from './i18n';
 
 const EVENT_TIME_FIELDS = { ...ALARM_TIME_FIELDS, sunrise: 'sunrise', sunset: 'sunset' } as const;
-
-function padToTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}
 
 export function createTimeFormatter(language: Language, tz: string) {
   const t = i18n.getFixedT(language);

@@ -1,12 +1,12 @@
 import { createRange } from '@/lib/domain/math';
+import { splitFoldedWords } from '@/lib/domain/search/fold';
 import {
   MAX_PLACE_RESULTS,
   MIN_PHONETIC_KEY_LENGTH,
   PLACE_KEY_TYPES,
-  SHORT_PREFIX_LENGTH,
-  splitFoldedWords,
-  toPlaceKey,
   type PlaceKeyType,
+  SHORT_PREFIX_LENGTH,
+  toPlaceKey,
 } from '@/lib/domain/search/place-query';
 
 import { groupBy } from './group-by';

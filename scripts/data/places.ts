@@ -1,7 +1,7 @@
 import type { Database } from 'node-sqlite3-wasm';
 
+import { splitFoldedWords } from '@/lib/domain/search/fold';
 import { encodeIndexText } from '@/lib/domain/search/index-text';
-import { splitFoldedWords } from '@/lib/domain/search/place-query';
 
 import { groupBy } from './group-by';
 import { insertRows } from './insert-rows';

@@ -2,8 +2,8 @@ import { clamp } from '../math';
 import { parseQuranQuery } from './query';
 import { listWordVariants } from './word-variants';
 import { foldText } from '../search/fold';
+import { ELLIPSIS, truncateWords } from '../text/truncate-words';
 
-const ELLIPSIS = '…';
 const OPENING_WORD_COUNT = 12;
 const SEARCH_WORD_COUNT = 24;
 const WORD_COUNT_BEFORE_MATCH = 8;
@@ -14,9 +14,7 @@ export interface ExcerptWord {
 }
 
 export function createOpeningExcerpt(translation: string): string {
-  const words = translation.split(' ');
-  if (words.length <= OPENING_WORD_COUNT) return translation;
-  return [...words.slice(0, OPENING_WORD_COUNT), ELLIPSIS].join(' ');
+  return truncateWords(translation.split(' '), OPENING_WORD_COUNT);
 }
 
 function markMatches(translation: string, queryText: string): ExcerptWord[] {

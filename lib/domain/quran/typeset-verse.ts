@@ -1,8 +1,8 @@
 import type { Verse } from './verse';
+import { toArabicDigits } from '../text/digits';
 
-const ARABIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
 const NO_BREAK_SPACE = '\u00A0';
-const SAJDA_MARK = '\u06E9';
+export const SAJDA_MARK = '\u06E9';
 const END_OF_VERSE_MARK = '\u06DD';
 
 /** Amiri Quran stacks these letters of Alif Lam Mim, which merges their maddas. A tatweel keeps them side by side. */
@@ -12,6 +12,5 @@ const TATWEEL = '\u0640';
 /** The Arabic for display, with a numbered end mark that stays on the line of the last word. */
 export function typesetVerse({ arabic, verse }: Pick<Verse, 'arabic' | 'verse'>): string {
   const text = arabic.replace(FINAL_LAM_MIM, `$1${TATWEEL}$2`).replace(SAJDA_MARK, NO_BREAK_SPACE + SAJDA_MARK);
-  const digits = String(verse).replace(/\d/g, (digit) => ARABIC_DIGITS[Number(digit)]);
-  return `${text}${NO_BREAK_SPACE}${END_OF_VERSE_MARK}${digits}`;
+  return `${text}${NO_BREAK_SPACE}${END_OF_VERSE_MARK}${toArabicDigits(verse)}`;
 }

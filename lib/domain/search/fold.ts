@@ -73,3 +73,7 @@ export function foldText(text: string): string {
   const decomposedText = text.replace(APOSTROPHES, '').normalize('NFKD').toLowerCase();
   return applyReplacements(toLatinDigits(decomposedText), REPLACEMENTS).trim();
 }
+
+export function splitFoldedWords(text: string): string[] {
+  return foldText(text).split(' ').filter(Boolean);
+}

@@ -1,4 +1,4 @@
-import { foldText } from './fold';
+import { foldText, splitFoldedWords } from './fold';
 import { encodeIndexText } from './index-text';
 import { toPhoneticKey } from './phonetic';
 
@@ -24,10 +24,6 @@ export interface PlaceLookup {
 interface QuerySplit {
   name: string;
   qualifierWords: string[];
-}
-
-export function splitFoldedWords(text: string): string[] {
-  return foldText(text).split(' ').filter(Boolean);
 }
 
 /** Keys have no spaces, so that "নিউ ইয়র্ক" equals "নিউইয়র্ক". */

@@ -2,10 +2,23 @@ import { type IntegerRange, isInRange } from '../integer-range';
 import type { Language } from './language';
 
 const BANGLA_DIGITS = '০১২৩৪৫৬৭৮৯';
+const ARABIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
+
+function replaceLatinDigits(text: string, digits: string): string {
+  return text.replace(/[0-9]/g, (digit) => digits[Number(digit)]);
+}
 
 export function localizeDigits(value: string | number, language: Language): string {
   const text = String(value);
-  return language === 'bn' ? text.replace(/[0-9]/g, (digit) => BANGLA_DIGITS[Number(digit)]) : text;
+  return language === 'bn' ? replaceLatinDigits(text, BANGLA_DIGITS) : text;
+}
+
+export function toArabicDigits(value: number): string {
+  return replaceLatinDigits(String(value), ARABIC_DIGITS);
+}
+
+export function padToTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
 }
 
 export function toLatinDigits(text: string): string {

@@ -1,9 +1,9 @@
 import type { Dua, DuaSummary } from '@/lib/domain/duas/dua';
+import { truncateWords } from '@/lib/domain/text/truncate-words';
 
 const EXCERPT_WORD_COUNT = 14;
 
 export function toDuaSummary({ id, kind, title, parts }: Dua): DuaSummary {
   const words = parts.flatMap(({ meaning }) => meaning.split(/\s+/));
-  const ellipsis = words.length > EXCERPT_WORD_COUNT ? ' …' : '';
-  return { id, kind, title, excerpt: words.slice(0, EXCERPT_WORD_COUNT).join(' ') + ellipsis };
+  return { id, kind, title, excerpt: truncateWords(words, EXCERPT_WORD_COUNT) };
 }

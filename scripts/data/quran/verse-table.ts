@@ -1,5 +1,6 @@
 import type { Database } from 'node-sqlite3-wasm';
 
+import { SAJDA_MARK } from '@/lib/domain/quran/typeset-verse';
 import { formatVerseKey, type Sajda } from '@/lib/domain/quran/verse';
 import { foldText } from '@/lib/domain/search/fold';
 import { encodeIndexText } from '@/lib/domain/search/index-text';
@@ -12,7 +13,6 @@ import { applyErrata, ERRATA_FILE, type Erratum } from './errata';
 import { mapArabic } from './map-arabic';
 import { SOURCE_SURAHS } from './source-text';
 
-const SAJDA_MARK = '\u06E9';
 const DISPUTED_SAJDA_KEY = '22:77';
 
 const SCHEMA = `

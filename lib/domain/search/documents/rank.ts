@@ -1,4 +1,4 @@
-import { foldText } from '../fold';
+import { splitFoldedWords } from '../fold';
 import { createCorpus, type MatchQualities } from './corpus';
 import type { SearchEntry, SearchField } from './entry';
 import { matchPhrase, matchWord } from './patterns';
@@ -87,7 +87,7 @@ function scoreDocument({ entryMatches, keywordScores }: DocumentMatch, keywordWe
 
 /** Returns the ids of the documents that match `text`, best first. Ties keep the order of `entries`. */
 export function rankDocuments(text: string, entries: SearchEntry[]): string[] {
-  const words = foldText(text).split(' ').filter(Boolean).slice(0, MAX_QUERY_WORDS);
+  const words = splitFoldedWords(text).slice(0, MAX_QUERY_WORDS);
   const corpus = createCorpus(entries);
   const keywordMatches = removeStopWords(words).map((keyword) => matchWord(corpus, keyword));
   const documents = matchDocuments(keywordMatches, matchPhrase(corpus, words), entries);

@@ -6,11 +6,11 @@ import { PlaceChip } from '@/components/pickers/PlaceChip';
 import { StackScreen } from '@/components/shell/Screen';
 import { ScrollContent } from '@/components/shell/ScrollContent';
 import { Pane, SplitPanes } from '@/components/shell/SplitPanes';
-import { Notice } from '@/components/ui/Notice';
+import { HijriRangeNotice } from '@/components/times/HijriRangeNotice';
 import { Sheet } from '@/components/ui/Sheet';
 import { type CivilMonth, getCivilMonth, getFirstDate } from '@/lib/domain/calendar/civil-month';
 import type { CivilDate } from '@/lib/domain/time/civil-date';
-import { useTimetable, useToday } from '@/lib/hooks/use-timetable';
+import { useToday } from '@/lib/hooks/use-timetable';
 import { useWindowClass } from '@/lib/hooks/use-window-class';
 
 import { DateBar } from './DateBar';
@@ -21,7 +21,6 @@ import { MonthGrid } from './MonthGrid';
 export function CalendarScreen() {
   const { t } = useTranslation();
   const { isSplitPane } = useWindowClass();
-  const timetable = useTimetable();
   const today = useToday();
   const scrollRef = useRef<ScrollViewInstance>(null);
   const [selectedMonth, setSelectedMonth] = useState<CivilMonth | null>(null);
@@ -47,9 +46,7 @@ export function CalendarScreen() {
       <ScrollContent ref={scrollRef} maxWidth="wide">
         <SplitPanes>
           <Pane flex={3}>
-            {timetable.getHijriDate(today) === null && (
-              <Notice severity="warning" message={t('calendar.clockOutOfRange')} />
-            )}
+            <HijriRangeNotice />
             <View className="gap-3">
               <DateBar month={month} onChange={showMonth} />
               <MonthGrid

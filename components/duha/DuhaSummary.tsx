@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { IconBadge } from '@/components/ui/IconBadge';
 import { LinkCard } from '@/components/ui/LinkCard';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -24,9 +24,7 @@ export function DuhaSummary() {
       <Card className="gap-3">
         {TOPICS.map(({ topic, icon }) => (
           <View key={topic} accessible className="flex-row gap-3">
-            <View className="h-9 w-9 items-center justify-center rounded-full bg-brand-tint">
-              <Icon name={icon} />
-            </View>
+            <IconBadge icon={icon} className="h-9 w-9" />
             <View className="flex-1">
               <Text variant="large" weight="semibold">
                 {t(`duha.summary.${topic}.title`)}

@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IshraqWaitControl } from '@/components/times/IshraqWaitControl';
+import { IshraqWaitRow } from '@/components/times/IshraqWaitRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
-import { SheetRow } from '@/components/ui/SheetRow';
 import { Text } from '@/components/ui/Text';
 import { getDahwaKubra } from '@/lib/domain/duha/dahwa-kubra';
 import { hasDuhaWindow, listMorningEvents, type MorningEvent } from '@/lib/domain/duha/morning';
 import { type DayTimes, ZAWAL_DURATION_MIN } from '@/lib/domain/prayer/day-times';
 import { useFormatter } from '@/lib/hooks/use-formatter';
-import { useSetting } from '@/lib/hooks/use-store';
 
 import { Marker, type MarkerVariant } from './Marker';
 import { useDuhaText } from './use-duha-text';
@@ -77,18 +75,12 @@ function EventList({ day }: { day: DayTimes }) {
 /** How each time of `day` is derived, and the setting that moves Ishraq. */
 export function TimeExplanations({ day }: { day: DayTimes }) {
   const { t } = useTranslation();
-  const [minutes] = useSetting('ishraqWaitMin');
+
   return (
     <Section title={t('duha.explanations.title')}>
       <ListGroup>
         {hasDuhaWindow(day) && <EventList day={day} />}
-        <SheetRow
-          icon="hourglass-outline"
-          title={t('settings.ishraqWait.title')}
-          value={t('format.minutes', { minutes })}
-        >
-          <IshraqWaitControl />
-        </SheetRow>
+        <IshraqWaitRow />
       </ListGroup>
     </Section>
   );

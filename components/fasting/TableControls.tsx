@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { HijriRangeNotice } from '@/components/times/HijriRangeNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
@@ -69,7 +70,6 @@ export function TableControls({ selection: { mode, hijriYear, gregorianYear }, o
   const { formatNumber } = useFormatter();
   const { describeRamadanBasis, describeYearBasis } = useFastingFormatter();
   const timetable = useTimetable();
-  const today = useToday();
   const [usesOfficialCalendar, setUsesOfficialCalendar] = useSetting('useOfficialCalendar');
 
   return (
@@ -100,7 +100,7 @@ export function TableControls({ selection: { mode, hijriYear, gregorianYear }, o
           onChange={(value) => onChange({ gregorianYear: value })}
         />
       )}
-      {timetable.getHijriDate(today) === null && <Notice severity="warning" message={t('calendar.clockOutOfRange')} />}
+      <HijriRangeNotice />
       {timetable.place.district !== null && (
         <ListGroup>
           <SwitchRow

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ArabicPanel } from '@/components/reader/ArabicPanel';
 import { DuaView } from '@/components/reader/DuaView';
 import { QuranLink } from '@/components/reader/QuranLink';
-import { ArabicText, ReaderText } from '@/components/reader/ReaderText';
+import { ReaderText } from '@/components/reader/ReaderText';
 import { TasbihLink } from '@/components/reader/TasbihLink';
 import { Text } from '@/components/ui/Text';
 import type { Dua } from '@/lib/domain/duas/dua';
@@ -48,9 +49,7 @@ export function VerseBlock({ range, verses }: { range: NamedVerseRange; verses: 
     <QuotationFrame title={t('learn.fromQuran')}>
       {verses.map(({ verse, arabic, bangla }) => (
         <View key={verse} className="gap-3">
-          <View className="rounded-xl bg-inset px-3 py-2">
-            <ArabicText>{arabic}</ArabicText>
-          </View>
+          <ArabicPanel text={arabic} />
           <ReaderText>{bangla}</ReaderText>
         </View>
       ))}

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { LanguageButton } from '@/components/shell/LanguageButton';
 import { TabScreen } from '@/components/shell/Screen';
 import { ScrollContent } from '@/components/shell/ScrollContent';
 import { Pane, SplitPanes } from '@/components/shell/SplitPanes';
-import { Icon } from '@/components/ui/Icon';
+import { IconBadge } from '@/components/ui/IconBadge';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -37,9 +36,7 @@ function LinkTile({ screen, icon }: (typeof TILE_LINKS)[number]) {
       onPress={() => router.navigate(`/${screen}`)}
       className="grow items-center rounded-2xl border border-line bg-card px-1 py-3"
     >
-      <View className="mb-1.5 h-11 w-11 items-center justify-center rounded-full bg-brand-tint">
-        <Icon name={icon} size={24} />
-      </View>
+      <IconBadge icon={icon} iconSize={24} className="mb-1.5 h-11 w-11" />
       <Text variant="large" weight="semibold" className="text-center">
         {t(`navigation.${screen}`)}
       </Text>

@@ -1,14 +1,13 @@
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { GpsButton } from '@/components/pickers/GpsButton';
 import { PlaceSheet } from '@/components/pickers/PlaceSheet';
 import { usePlaceDirectory } from '@/components/pickers/use-place-directory';
 import { Logo } from '@/components/shell/Logo';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
+import { IconBadge } from '@/components/ui/IconBadge';
 import { useAppDispatch, useAppSelector } from '@/lib/hooks/use-store';
 import { requestNotificationPermission } from '@/lib/store/alarms/permissions';
 
@@ -37,11 +36,7 @@ function PlaceStep() {
 function NotificationStep({ onFinish }: { onFinish: () => void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const picture = (
-    <View className="h-32 w-32 items-center justify-center rounded-full bg-brand-tint">
-      <Icon name="notifications-outline" size={60} />
-    </View>
-  );
+  const picture = <IconBadge icon="notifications-outline" iconSize={60} className="h-32 w-32" />;
   return (
     <OnboardingStep
       picture={picture}

@@ -36,7 +36,7 @@ export function SearchResults({ surahs, queryText, result }: SearchResultsProps)
         </View>
       )}
       ListEmptyComponent={
-        <EmptyState icon="search-outline" title={t('quran.noResultsTitle')} message={t('quran.noResultsMessage')} />
+        <EmptyState icon="search-outline" title={t('reader.noResults')} message={t('quran.noResultsMessage')} />
       }
       ListFooterComponent={result.hasMoreVerses ? limitNotice : null}
       contentContainerStyle={{ paddingHorizontal, paddingBottom }}

@@ -1,7 +1,8 @@
 import { type Href, router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
+import { IconBadge } from '@/components/ui/IconBadge';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -24,9 +25,7 @@ export function CollectionTile({ icon, title, description, countLabel, href }: C
       className="grow rounded-2xl border border-line bg-card py-3 pl-3 pr-1"
     >
       <View className="mb-2 flex-row items-center justify-between gap-1 pr-2">
-        <View className="h-10 w-10 items-center justify-center rounded-full bg-brand-tint">
-          <Icon name={icon} size={22} />
-        </View>
+        <IconBadge icon={icon} iconSize={22} className="h-10 w-10" />
         <Pill label={countLabel} />
       </View>
       <Text variant="large" weight="semibold">

@@ -8,8 +8,9 @@ import type { Dua, DuaPart } from '@/lib/domain/duas/dua';
 import { attachVerseNumbers } from '@/lib/domain/duas/line-breaks';
 import { useSetting } from '@/lib/hooks/use-store';
 
+import { ArabicPanel } from './ArabicPanel';
 import { ReaderNote } from './ReaderNote';
-import { ArabicText, ReaderText } from './ReaderText';
+import { ReaderText } from './ReaderText';
 import { SourceList } from './SourceList';
 
 const TEXT_FIELDS = ['pronunciation', 'meaning'] as const;
@@ -26,9 +27,7 @@ function DuaPartView({ part, action }: { part: DuaPart; action: ReactNode }) {
           {isRepeated && <Pill tone="accent" label={t('reader.repeatCount', { times: part.repeatCount })} />}
         </View>
       )}
-      <View className="rounded-xl bg-inset px-3 py-2">
-        <ArabicText>{attachVerseNumbers(part.arabic)}</ArabicText>
-      </View>
+      <ArabicPanel text={attachVerseNumbers(part.arabic)} />
       {TEXT_FIELDS.map((field) => (
         <View key={field}>
           <Text variant="caption" weight="bold" tone="brand">

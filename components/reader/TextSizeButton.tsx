@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { DoneSheet } from '@/components/ui/DoneSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { Sheet } from '@/components/ui/Sheet';
 import { Stepper } from '@/components/ui/Stepper';
 import { READER_SCALE_RANGE } from '@/lib/domain/settings/settings';
 import { useSetting } from '@/lib/hooks/use-store';
@@ -17,12 +16,11 @@ export function TextSizeButton() {
   const [percent, setPercent] = useSetting('readerScalePercent');
   const [isOpen, setIsOpen] = useState(false);
   const label = t('reader.textSize');
-  const closeSheet = () => setIsOpen(false);
   return (
     <>
       <IconButton icon="text-outline" label={label} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Sheet title={label} onClose={closeSheet} footer={<Button label={t('common.done')} onPress={closeSheet} />}>
+        <DoneSheet title={label} onClose={() => setIsOpen(false)}>
           <ArabicText isCentered>{ARABIC_SAMPLE}</ArabicText>
           <ReaderText className="text-center">{t('reader.sample')}</ReaderText>
           <Stepper
@@ -33,7 +31,7 @@ export function TextSizeButton() {
             step={20}
             onChange={setPercent}
           />
-        </Sheet>
+        </DoneSheet>
       )}
     </>
   );

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { IshraqWaitControl } from '@/components/times/IshraqWaitControl';
+import { IshraqWaitRow } from '@/components/times/IshraqWaitRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
-import { SheetRow } from '@/components/ui/SheetRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { AlarmKind } from '@/lib/domain/alarms/alarm';
 import { listRangeValues } from '@/lib/domain/integer-range';
@@ -50,15 +49,7 @@ export function CalculationSettings() {
           options={ASR_SCHOOLS.map((value) => ({ value, label: t(`settings.asrSchool.${value}`) }))}
           describeEffect={(source) => describeTimes(source, ['asr'])}
         />
-        <SheetRow
-          testID="setting-ishraqWaitMin"
-          icon="hourglass-outline"
-          title={t('settings.ishraqWait.title')}
-          value={t('format.minutes', { minutes: timetable.settings.ishraqWaitMin })}
-          description={describeTimes(timetable, ['ishraq'])}
-        >
-          <IshraqWaitControl />
-        </SheetRow>
+        <IshraqWaitRow testID="setting-ishraqWaitMin" description={describeTimes(timetable, ['ishraq'])} />
         <AutomaticSettingRow
           settingKey="precautionMin"
           icon="shield-checkmark-outline"

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
+import { DoneSheet } from '@/components/ui/DoneSheet';
 import { Text } from '@/components/ui/Text';
 import type { ForbiddenPeriod, Period } from '@/lib/domain/prayer/timeline';
 import { MINUTE_MS } from '@/lib/domain/time/instant';
@@ -18,11 +17,7 @@ export function ForbiddenPeriodSheet({ period, onClose }: ForbiddenPeriodSheetPr
   const { getEventName, formatPeriod } = useFormatter();
   const minutes = (period.end - period.start) / MINUTE_MS;
   return (
-    <Sheet
-      title={t('times.forbiddenTimes')}
-      onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={onClose} />}
-    >
+    <DoneSheet title={t('times.forbiddenTimes')} onClose={onClose}>
       <View className="rounded-xl border border-danger-line bg-danger-tint p-3">
         <Text variant="heading" weight="bold" tone="danger">
           {getEventName(period.kind)}
@@ -30,6 +25,6 @@ export function ForbiddenPeriodSheet({ period, onClose }: ForbiddenPeriodSheetPr
         <Text variant="large">{formatPeriod(period)}</Text>
       </View>
       <Text variant="prose">{t(`times.explanations.${period.kind}`, { minutes })}</Text>
-    </Sheet>
+    </DoneSheet>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -15,9 +16,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
   return (
     <View className="w-full max-w-[420px] items-center gap-3 self-center px-2 py-10">
-      <View className="h-16 w-16 items-center justify-center rounded-full bg-brand-tint">
-        <Icon name={icon} size={30} />
-      </View>
+      <IconBadge icon={icon} iconSize={30} className="h-16 w-16" />
       <Text variant="heading" weight="bold" className="text-center">
         {title}
       </Text>

@@ -16,7 +16,7 @@ import { WriteErrorBanner } from './WriteErrorBanner';
 const SLIDE_DISTANCE = 120;
 const SLIDE_IN = { duration: 280, easing: Easing.out(Easing.cubic) };
 
-interface SheetProps {
+export interface SheetProps {
   title: string;
   onClose: () => void;
   /** Takes the full height and leaves scrolling and padding to `children`, for a virtualized list. */

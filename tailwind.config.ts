@@ -30,6 +30,6 @@ export default {
     colors: { transparent: 'transparent', ...Object.fromEntries(colors) },
     fontSize: Object.fromEntries(fontSizes),
     spacing: Object.fromEntries(spacing),
-    borderRadius: { none: '0px', DEFAULT: '4px', md: '6px', lg: '8px', xl: '12px', '2xl': '16px', full: '9999px' },
+    borderRadius: { none: '0px', DEFAULT: '4px', lg: '8px', xl: '12px', '2xl': '16px', full: '9999px' },
   },
 } satisfies Config;

@@ -38,7 +38,7 @@ Options:
 
 const DAY_COUNT_RANGE: IntegerRange = { min: 1, max: 36_600 };
 
-export interface TimetableOptions {
+interface TimetableOptions {
   place: Place;
   settings: Settings;
   firstDate: CivilDate;

@@ -7,7 +7,6 @@ import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useSetting } from '@/lib/hooks/use-store';
 import { useToday } from '@/lib/hooks/use-timetable';
 
-/** Renders nothing unless alarms are paused. */
 export function PauseNotice() {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatter();

@@ -15,7 +15,6 @@ const TOPICS = [
   { topic: 'why', icon: 'heart-outline' },
 ] as const;
 
-/** When, how and why to pray Duha, with a link to the full guide. */
 export function DuhaSummary() {
   const { t } = useTranslation();
   const [minutes] = useSetting('ishraqWaitMin');

@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/lib/hooks/use-services';
 
-/** The districts and the suggested cities. */
 export function usePlaceDirectory() {
   const { placeDirectory } = useServices();
   return useQuery({

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 
-/** A header button that opens the list of bookmarks. */
 export function BookmarksLink() {
   const { t } = useTranslation();
   return (

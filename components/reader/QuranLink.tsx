@@ -7,7 +7,6 @@ import { formatVerseRange } from '@/lib/i18n/sources';
 
 import { getVerseHref } from './verse-href';
 
-/** Opens the Quran reader at the first verse of `range`. */
 export function QuranLink({ range }: { range: NamedVerseRange }) {
   const [language] = useSetting('language');
   return (

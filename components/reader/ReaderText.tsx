@@ -17,9 +17,9 @@ function useScaledSize({ fontSize, lineHeight }: { fontSize: number; lineHeight:
 }
 
 /** Text at the size that the user chose for all readers. */
-export function ReaderText({ variant = 'prose', style, ...props }: TextProps) {
+export function ReaderText({ variant = 'prose', ...props }: Omit<TextProps, 'style'>) {
   const { size, maxFontSizeMultiplier } = useScaledSize(TEXT_SIZES[variant]);
-  return <Text maxFontSizeMultiplier={maxFontSizeMultiplier} style={[size, style]} {...props} />;
+  return <Text maxFontSizeMultiplier={maxFontSizeMultiplier} style={size} {...props} />;
 }
 
 interface ArabicTextProps extends Omit<TextProps, 'variant' | 'weight' | 'style'> {

@@ -37,7 +37,6 @@ function PrayerRow({ period }: { period: Period<Prayer> }) {
   );
 }
 
-/** The five prayers and sunrise. Each prayer opens its alarm. */
 export function PrayerTimesList({ day }: { day: DayTimes }) {
   const { t } = useTranslation();
   const { getEventName, formatDayTime } = useFormatter();

@@ -1,13 +1,11 @@
 import type { IconName } from '@/components/ui/Icon';
 
 export const EVENT_ICONS = {
-  sehri: 'moon-outline',
   fajr: 'cloudy-night-outline',
   sunrise: 'arrow-up-circle-outline',
   dhuhr: 'sunny-outline',
   asr: 'partly-sunny-outline',
   sunset: 'arrow-down-circle-outline',
-  iftar: 'restaurant-outline',
   maghrib: 'arrow-down-circle-outline',
   isha: 'moon-outline',
 } satisfies Record<string, IconName>;

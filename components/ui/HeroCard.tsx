@@ -4,7 +4,7 @@ import { View, type ViewProps } from 'react-native';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 import { HERO_GRADIENTS, SHADOWS } from '@/lib/theme/palette';
 
-export type HeroTone = keyof typeof HERO_GRADIENTS;
+type HeroTone = keyof typeof HERO_GRADIENTS;
 
 interface HeroCardProps extends ViewProps {
   tone?: HeroTone;

@@ -21,8 +21,8 @@ function getTextClasses({ isLeftAligned }: TableColumn): string {
   return isLeftAligned ? 'text-left' : 'text-center';
 }
 
-export function Table({ className, ...props }: ViewProps) {
-  return <Card role="table" className={mergeClasses('overflow-hidden p-0', className)} {...props} />;
+export function Table(props: Omit<ViewProps, 'className'>) {
+  return <Card role="table" className="overflow-hidden p-0" {...props} />;
 }
 
 export function TableHead({ columns }: { columns: TableColumn[] }) {

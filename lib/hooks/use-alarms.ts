@@ -8,7 +8,7 @@ import { useCurrentMinute } from './use-clock';
 import { useServices } from './use-services';
 import { useAppSelector } from './use-store';
 
-export type AlarmStatus = 'on' | 'off' | 'notDelivering';
+type AlarmStatus = 'on' | 'off' | 'notDelivering';
 
 export function useAlarmContext(): AlarmContext {
   const { soundPlayer } = useServices();

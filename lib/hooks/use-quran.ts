@@ -16,7 +16,7 @@ export interface QuranContents {
   paras: Para[];
 }
 
-export interface SurahText {
+interface SurahText {
   /** Null when no basmala is printed above verse 1. */
   basmala: string | null;
   verses: Verse[];

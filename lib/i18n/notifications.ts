@@ -16,7 +16,7 @@ import { createFormatter, type Formatter } from './formatter';
 import { i18n } from './i18n';
 
 export const TEST_ALARM_ID = 'test';
-export const RENEWAL_NOTICE_ID = 'renewal';
+const RENEWAL_NOTICE_ID = 'renewal';
 
 /** Longer than the adhan, which a new notification would cut off. */
 const RENEWAL_NOTICE_DELAY_MIN = 5;

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@/lib/domain/place/place';
 
-export interface LocationFix extends Coordinates {
+interface LocationFix extends Coordinates {
   /** Null when the device does not report it. */
   accuracyMeters: number | null;
 }

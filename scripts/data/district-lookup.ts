@@ -18,7 +18,7 @@ function toLookupKey(name: string): string {
     .join('');
 }
 
-export type DistrictPlace = Place & { district: string };
+type DistrictPlace = Place & { district: string };
 
 function toDistrictPlace(record: DistrictRecord): DistrictPlace {
   return {

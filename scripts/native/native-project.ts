@@ -22,7 +22,7 @@ export interface IosConfig {
   entitlements: Record<string, unknown>;
 }
 
-export interface NativeConfig {
+interface NativeConfig {
   android: { manifest: AndroidConfig.Manifest.AndroidManifest };
   ios: IosConfig;
 }

@@ -2,7 +2,7 @@ import type { Place } from '@/lib/domain/place/place';
 import { foldText } from '@/lib/domain/search/fold';
 import type { PlaceSearch } from '@/lib/ports/place-search';
 
-export const FIXED_PLACES: Place[] = [
+const FIXED_PLACES: Place[] = [
   {
     id: 'district:dhaka',
     name: { bn: 'ঢাকা', en: 'Dhaka' },
@@ -27,7 +27,7 @@ export const FIXED_PLACES: Place[] = [
   },
 ];
 
-export interface FakePlaceSearch extends PlaceSearch {
+interface FakePlaceSearch extends PlaceSearch {
   /** What the next searches do. With `hang`, the promise never settles. */
   behavior: 'resolve' | 'throw' | 'hang';
 }

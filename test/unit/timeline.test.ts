@@ -85,7 +85,10 @@ test.each([
   ['2027-01-15T06:47', '2027-01-15T06:57'],
   ['2027-01-15T23:00', '2027-01-16T00:00'],
 ])('the state at %s is valid until %s', (localTime, expected) => {
-  expect(getDhakaState(localTime).validUntil).toBe(parseDhakaTime(expected));
+  const stateBeforeChange = getTimelineState(createTestTimetable(DHAKA), parseDhakaTime(expected) - 1);
+
+  expect(stateBeforeChange).toEqual(getDhakaState(localTime));
+  expect(getDhakaState(expected)).not.toEqual(stateBeforeChange);
 });
 
 test("just after midnight in Kashgar, yesterday's Isha is still to come", () => {

@@ -6,7 +6,7 @@ import type { ReadonlySqlDatabase, SqlDatabase } from './sql-database';
 
 const DATABASE_NAME = 'content.db';
 
-export interface ContentAsset {
+interface ContentAsset {
   assetId: number;
   /** The asset's `PRAGMA user_version`. */
   version: number;

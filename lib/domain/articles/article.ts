@@ -15,7 +15,7 @@ export interface ArticleSummary {
   summary: LocalizedText;
 }
 
-export interface BodySection {
+interface BodySection {
   heading: string;
   blocks: ArticleBlock[];
 }

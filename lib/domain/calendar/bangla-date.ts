@@ -1,7 +1,7 @@
 import { type CivilDate, createCivilDate, type DateParts, getDateParts } from '../time/civil-date';
 
 /** Month 1 is Boishakh. */
-export type BanglaDate = DateParts;
+type BanglaDate = DateParts;
 
 const GREGORIAN_YEAR_OFFSET = 593;
 

@@ -3,7 +3,7 @@ import type { LocalizedText } from '../text/language';
 
 /** `guidance` is a hadith with no set words. `customary` is a wording that is not from a hadith. */
 export const DUA_KINDS = ['dua', 'guidance', 'customary'] as const;
-export type DuaKind = (typeof DUA_KINDS)[number];
+type DuaKind = (typeof DUA_KINDS)[number];
 
 export interface DuaPart {
   label: LocalizedText | null;

@@ -1,7 +1,7 @@
 import type { DayTimes } from '../prayer/day-times';
 import { floorToMinute, type Instant } from '../time/instant';
 
-export interface DahwaKubra {
+interface DahwaKubra {
   at: Instant;
   isApproximate: boolean;
   /** True on a day whose morning twilight is longer than its daylight. */

@@ -4,11 +4,11 @@ import type { CivilDate } from '../time/civil-date';
 import { addMinutes, type Instant } from '../time/instant';
 import { getCivilDate } from '../time/time-zone';
 
-export const DUHA_LAST_CALL_MIN = 15;
+const DUHA_LAST_CALL_MIN = 15;
 
 export type DuhaPhase = 'night' | 'waiting' | 'sunrise' | 'ishraq' | 'chasht' | 'lastCall' | 'midday' | 'over';
 
-export interface DuhaState {
+interface DuhaState {
   phase: DuhaPhase;
   /** The day whose times to show: tomorrow once today's Duha is over. */
   date: CivilDate;

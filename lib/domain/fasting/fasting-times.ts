@@ -15,7 +15,7 @@ export interface FastingTimes {
   isOfficial: boolean;
 }
 
-export interface FastingContext {
+interface FastingContext {
   settings: ResolvedSettings;
   district: DistrictData | null;
   officialRowsByDate: Map<CivilDate, OfficialRamadanRow>;

@@ -4,7 +4,7 @@ import type { CivilDate } from '../time/civil-date';
 
 export const MAX_RAMADAN_DAYS = 30;
 
-export interface RamadanDay {
+interface RamadanDay {
   dayNumber: number;
   date: CivilDate;
   /** The 30th day of a 29-day Ramadan: Eid if the moon is sighted, otherwise a fast. */

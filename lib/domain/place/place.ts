@@ -6,9 +6,6 @@ export interface Coordinates {
   lon: number;
 }
 
-export const PLACE_SOURCES = ['gps', 'district', 'search'] as const;
-export type PlaceSource = (typeof PLACE_SOURCES)[number];
-
 export interface Place extends Coordinates {
   /** `district:dhaka`, `city:<GeoNames id>` or `gps:<id of the nearest bundled place>`. */
   id: string;
@@ -21,5 +18,5 @@ export interface Place extends Coordinates {
   district: string | null;
   /** IANA time zone. */
   tz: string;
-  source: PlaceSource;
+  source: 'gps' | 'district' | 'search';
 }

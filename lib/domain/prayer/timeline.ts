@@ -2,7 +2,7 @@ import { type DayTimes, type Prayer, PRAYERS, type TimeField } from './day-times
 import type { Timetable } from './timetable';
 import type { CivilDate } from '../time/civil-date';
 import { addMinutes, type Instant } from '../time/instant';
-import { getCivilDate, getInstantAt } from '../time/time-zone';
+import { getCivilDate } from '../time/time-zone';
 
 export const VOLUNTARY_PRAYERS = ['ishraq', 'chasht', 'awwabin', 'tahajjud'] as const;
 export const FORBIDDEN_PERIODS = ['forbiddenSunrise', 'forbiddenZawal', 'forbiddenSunset'] as const;
@@ -27,13 +27,12 @@ export interface Period<Kind extends PeriodKind = PeriodKind> {
   isEndApproximate: boolean;
 }
 
-export type DayPeriods = { [Kind in PeriodKind]: Period<Kind> };
+type DayPeriods = { [Kind in PeriodKind]: Period<Kind> };
 
 export interface FastingEvent {
   kind: 'sehriEnd' | 'iftar';
   date: CivilDate;
   at: Instant;
-  isApproximate: boolean;
   isOfficial: boolean;
 }
 
@@ -47,8 +46,6 @@ export interface TimelineState {
   currentForbidden: Period<ForbiddenPeriod> | null;
   nextPrayer: Period<Prayer>;
   nextFastingEvent: FastingEvent;
-  /** The first instant at which any other field changes. */
-  validUntil: Instant;
 }
 
 interface Boundary {
@@ -107,7 +104,7 @@ export function getPeriods(day: DayTimes): DayPeriods {
 
 function listFastingEvents(day: DayTimes): FastingEvent[] {
   const kinds = ['sehriEnd', 'iftar'] as const;
-  return kinds.map((kind) => ({ kind, date: day.date, ...getBoundary(day, kind), isOfficial: day.isOfficial }));
+  return kinds.map((kind) => ({ kind, date: day.date, at: day.shown[kind], isOfficial: day.isOfficial }));
 }
 
 function selectPeriods<Kind extends PeriodKind>(days: DayPeriods[], kinds: readonly Kind[]): Period<Kind>[] {
@@ -131,9 +128,6 @@ export function getTimelineState(timetable: Timetable, instant: Instant): Timeli
 
   const [nextPrayer] = prayers.filter(({ start }) => start > instant);
   const [nextFastingEvent] = days.flatMap(listFastingEvents).filter(({ at }) => at > instant);
-  const futureBoundaries = [...prayers, ...voluntary, ...forbidden]
-    .flatMap(({ start, end }) => [start, end])
-    .filter((boundary) => boundary > instant);
 
   return {
     date,
@@ -142,6 +136,5 @@ export function getTimelineState(timetable: Timetable, instant: Instant): Timeli
     currentForbidden: forbidden.find(isRunning) ?? null,
     nextPrayer,
     nextFastingEvent,
-    validUntil: Math.min(...futureBoundaries, nextFastingEvent.at, getInstantAt(date + 1, 0, tz)),
   };
 }

@@ -13,7 +13,7 @@ import type { CivilDate } from '../time/civil-date';
 import type { Instant } from '../time/instant';
 import { getCivilDate } from '../time/time-zone';
 
-export interface TimetableInput {
+interface TimetableInput {
   place: Place;
   settings: CalculationSettings;
   /** The data of `place.district`. Null outside Bangladesh. Another district's data is ignored. */

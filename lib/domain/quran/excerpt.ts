@@ -8,7 +8,7 @@ const OPENING_WORD_COUNT = 12;
 const SEARCH_WORD_COUNT = 24;
 const WORD_COUNT_BEFORE_MATCH = 8;
 
-export interface ExcerptWord {
+interface ExcerptWord {
   text: string;
   isMatch: boolean;
 }

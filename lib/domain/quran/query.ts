@@ -5,7 +5,7 @@ import { toPhoneticKey } from '../search/phonetic';
 /** A surah number, or the output of `foldSurahName`. */
 export type SurahTerm = number | string;
 
-export type QuranQuery =
+type QuranQuery =
   | { kind: 'verses'; surah: SurahTerm; firstVerse: number; lastVerse: number }
   | { kind: 'text'; surah: SurahTerm; words: string[] };
 

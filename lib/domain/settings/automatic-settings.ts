@@ -4,7 +4,7 @@ import type { Place } from '../place/place';
 /** Minutes, or the Islamic Foundation's rule: dawn on the district's east edge and sunset on its west edge. */
 export type Precaution = number | 'district';
 
-export interface AutomaticSettings {
+interface AutomaticSettings {
   method: Method;
   asrSchool: AsrSchool;
   hijriOffset: number;

@@ -5,7 +5,7 @@ export const HADITH_BOOKS = ['bukhari', 'muslim', 'abudawud', 'tirmidhi', 'nasai
 export type HadithBook = (typeof HADITH_BOOKS)[number];
 
 export const GRADES = ['sahih', 'hasan-sahih', 'hasan', 'hasan-gharib', 'weak', 'very-weak', 'fabricated'] as const;
-export type Grade = (typeof GRADES)[number];
+type Grade = (typeof GRADES)[number];
 
 export const GRADERS = [
   'albani',
@@ -18,7 +18,7 @@ export const GRADERS = [
   'ibn-hajar',
   'nawawi',
 ] as const;
-export type Grader = (typeof GRADERS)[number];
+type Grader = (typeof GRADERS)[number];
 
 export interface Grading {
   grade: Grade;

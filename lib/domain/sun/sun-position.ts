@@ -3,7 +3,7 @@ import { computeEarthLongitude } from './earth-longitude';
 import { DAY_MS, type Instant, SECOND_MS } from '../time/instant';
 
 /** The sun's apparent geocentric position. */
-export interface SunPosition {
+interface SunPosition {
   sinDeclination: number;
   /** Apparent minus mean solar time. */
   equationOfTimeMs: number;

@@ -16,7 +16,7 @@ export const PRESET_TARGETS = [DEFAULT_TARGET, 99, 100];
 export const TARGET_RANGE = { min: 1, max: 9999 };
 export const NAME_LENGTH_RANGE = { min: 1, max: 40 };
 
-export interface RoundProgress {
+interface RoundProgress {
   completedRounds: number;
   /** From 0 to the target. It stays at the target until the next tap starts a new round. */
   countInRound: number;

@@ -1,5 +1,5 @@
 /** Inclusive bounds, in hours east of UTC. */
-export interface UtcOffsetRange {
+interface UtcOffsetRange {
   minHours: number;
   maxHours: number;
 }

@@ -8,7 +8,7 @@ import type { RootState } from '../store';
 import { selectHasEnabledAlarm } from './alarms';
 
 /** The outcome of the latest reschedule. */
-export interface DeliveryState {
+interface DeliveryState {
   /** Null until the first reschedule. */
   permissions: DeliveryPermissions | null;
   scheduledUntil: Instant | null;

@@ -24,7 +24,7 @@ function PrayerCard({ period }: { period: Period<'ishraq' | 'chasht'> }) {
   const { getEventName, formatTime, formatPeriodEnd, formatDuration } = useFormatter();
   const { kind, start, end } = period;
   const isRunning = useTimelineState().currentVoluntary?.kind === kind;
-  const figures = [
+  const fields = [
     { label: t('duha.times.start'), value: formatTime(start, kind) },
     { label: t('duha.times.end'), value: formatPeriodEnd(period) },
     { label: t('duha.times.duration'), value: formatDuration(end - start) },
@@ -47,7 +47,7 @@ function PrayerCard({ period }: { period: Period<'ishraq' | 'chasht'> }) {
         {isRunning && <Pill tone="success" label={t('common.now')} />}
       </View>
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
-        {figures.map(({ label, value }) => (
+        {fields.map(({ label, value }) => (
           <View key={label} className="min-w-[27%] max-w-full">
             <Text variant="caption" tone="muted">
               {label}

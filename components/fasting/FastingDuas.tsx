@@ -16,7 +16,7 @@ import { useSetting } from '@/lib/hooks/use-store';
 
 const DUA_IDS = ['fasting-intention', 'iftar', 'iftar-laka-sumtu'];
 
-function DuaCard({ dua }: { dua: Dua }) {
+function FastingDuaCard({ dua }: { dua: Dua }) {
   const [language] = useSetting('language');
   return (
     <Card testID={`dua-${dua.id}`} className="gap-3 pt-2">
@@ -56,7 +56,7 @@ export function FastingDuas() {
   return (
     <View className="gap-3">
       <QueryView query={query}>
-        {(results) => results.map((dua) => dua && <DuaCard key={dua.id} dua={dua} />)}
+        {(results) => results.map((dua) => dua && <FastingDuaCard key={dua.id} dua={dua} />)}
       </QueryView>
       <LinkCard icon="heart-outline" title={t('fasting.allDuas')} onPress={() => router.navigate('/duas/fasting')} />
     </View>

@@ -25,13 +25,13 @@ export function HomeScreen() {
   const timetable = useTimetable();
   const now = useCurrentMinute();
   const { date, nextFastingEvent } = useTimelineState();
-  const today = getPeriods(timetable.getDay(date));
-  const yesterday = getPeriods(timetable.getDay(date - 1));
+  const todayPeriods = getPeriods(timetable.getDay(date));
+  const yesterdayPeriods = getPeriods(timetable.getDay(date - 1));
   const isRamadan = isRamadanDay(timetable, nextFastingEvent.date);
 
   /** After midnight, last night's period is shown until it ends. */
-  function getShownPeriod<Kind extends keyof typeof today>(kind: Kind) {
-    return now < yesterday[kind].end ? yesterday[kind] : today[kind];
+  function getShownPeriod<Kind extends keyof typeof todayPeriods>(kind: Kind) {
+    return now < yesterdayPeriods[kind].end ? yesterdayPeriods[kind] : todayPeriods[kind];
   }
 
   return (

@@ -21,7 +21,7 @@ function PlaceStep() {
   const openPicker = () => setIsPickerOpen(true);
   return (
     <OnboardingStep
-      picture={<Logo size={128} />}
+      illustration={<Logo size={128} />}
       title={t('common.appName')}
       subtitle={t('onboarding.tagline')}
       message={t('onboarding.whyLocation')}
@@ -36,10 +36,10 @@ function PlaceStep() {
 function NotificationStep({ onFinish }: { onFinish: () => void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const picture = <IconBadge icon="notifications-outline" iconSize={60} className="h-32 w-32" />;
+  const illustration = <IconBadge icon="notifications-outline" iconSize={60} className="h-32 w-32" />;
   return (
     <OnboardingStep
-      picture={picture}
+      illustration={illustration}
       title={t('navigation.alarms')}
       subtitle={t('onboarding.notificationsTitle')}
       message={t('onboarding.notificationsMessage')}

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { WriteErrorBanner } from '@/components/ui/WriteErrorBanner';
 
 interface OnboardingStepProps {
-  picture: ReactNode;
+  illustration: ReactNode;
   title: string;
   subtitle: string;
   message: string;
@@ -15,7 +15,7 @@ interface OnboardingStepProps {
   children: ReactNode;
 }
 
-export function OnboardingStep({ picture, title, subtitle, message, children }: OnboardingStepProps) {
+export function OnboardingStep({ illustration, title, subtitle, message, children }: OnboardingStepProps) {
   return (
     <SafeAreaView role="main" style={{ flex: 1 }}>
       <WriteErrorBanner />
@@ -24,7 +24,7 @@ export function OnboardingStep({ picture, title, subtitle, message, children }: 
           <LanguageButton />
         </View>
         <View className="grow items-center justify-center py-6">
-          {picture}
+          {illustration}
           <Text isFixedSize role="heading" aria-level={1} variant="display" weight="bold" tone="brand" className="mt-5">
             {title}
           </Text>

@@ -12,7 +12,7 @@ import { TABS } from './tabs';
 
 const BAR_HEIGHT = 62;
 const BOTTOM_MARGIN = 8;
-export const TAB_BAR_CLEARANCE = BAR_HEIGHT + BOTTOM_MARGIN;
+export const TAB_BAR_INSET = BAR_HEIGHT + BOTTOM_MARGIN;
 
 export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
   const { t } = useTranslation();

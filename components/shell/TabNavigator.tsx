@@ -2,14 +2,14 @@ import { Tabs } from 'expo-router/js-tabs';
 
 import { useColors } from '@/lib/theme/theme-context';
 
-import { TabBar, TAB_BAR_CLEARANCE } from './TabBar';
+import { TabBar, TAB_BAR_INSET } from './TabBar';
 import { TABS } from './tabs';
-import { BottomClearanceContext } from './use-content-style';
+import { TabBarInsetContext } from './use-content-style';
 
 export function TabNavigator() {
   const colors = useColors();
   return (
-    <BottomClearanceContext value={TAB_BAR_CLEARANCE}>
+    <TabBarInsetContext value={TAB_BAR_INSET}>
       <Tabs
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.page } }}
@@ -18,6 +18,6 @@ export function TabNavigator() {
           <Tabs.Screen key={routeName} name={routeName} />
         ))}
       </Tabs>
-    </BottomClearanceContext>
+    </TabBarInsetContext>
   );
 }

@@ -19,7 +19,7 @@ interface StepperProps {
 
 export function Stepper({ label, value, valueText, range, step = 1, onChange }: StepperProps) {
   const { t } = useTranslation();
-  const changeBy = (difference: number) => onChange(clamp(value + difference, range.min, range.max));
+  const stepValue = (difference: number) => onChange(clamp(value + difference, range.min, range.max));
   return (
     <View className="flex-row items-center gap-2">
       <IconButton
@@ -27,7 +27,7 @@ export function Stepper({ label, value, valueText, range, step = 1, onChange }: 
         icon="remove"
         label={t('common.decrease', { label })}
         disabled={value <= range.min}
-        onPress={() => changeBy(-step)}
+        onPress={() => stepValue(-step)}
       />
       <View className="min-h-11 flex-1 justify-center rounded-lg bg-inset px-2">
         <LiveText variant="large" weight="semibold" className="text-center">
@@ -39,7 +39,7 @@ export function Stepper({ label, value, valueText, range, step = 1, onChange }: 
         icon="add"
         label={t('common.increase', { label })}
         disabled={value >= range.max}
-        onPress={() => changeBy(step)}
+        onPress={() => stepValue(step)}
       />
     </View>
   );

@@ -16,7 +16,7 @@ interface SwitchRowProps extends Omit<ListRowProps, 'trailing' | 'onPress'> {
 
 /** The whole row is the switch, so the target is large and a screen reader finds one control. */
 export function SwitchRow({ icon, isOn, onChange, ...props }: SwitchRowProps) {
-  const [hasRoomForIcon, setHasRoomForIcon] = useState(true);
+  const [isIconVisible, setIsIconVisible] = useState(true);
   const track = (
     <View
       className={mergeClasses(
@@ -29,11 +29,11 @@ export function SwitchRow({ icon, isOn, onChange, ...props }: SwitchRowProps) {
   );
   return (
     <View>
-      <TextWidthProbe onMeasure={(width) => setHasRoomForIcon(width >= MIN_WIDTH_FOR_ICON)} />
+      <TextWidthProbe onMeasure={(width) => setIsIconVisible(width >= MIN_WIDTH_FOR_ICON)} />
       <ListRow
         role="switch"
         aria-checked={isOn}
-        icon={hasRoomForIcon ? icon : undefined}
+        icon={isIconVisible ? icon : undefined}
         trailing={track}
         onPress={() => onChange(!isOn)}
         {...props}

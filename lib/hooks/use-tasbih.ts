@@ -21,7 +21,7 @@ import { useAppDispatch } from './use-store';
 
 const TASBIH_KEY = ['tasbih'];
 
-function getTasbihQuery({ tasbih, clock }: Services) {
+function createTasbihQuery({ tasbih, clock }: Services) {
   return queryOptions({
     queryKey: TASBIH_KEY,
     queryFn: async () => createTasbihState(await tasbih.listCounters(), clock.getNow()),
@@ -32,7 +32,7 @@ function getTasbihQuery({ tasbih, clock }: Services) {
 }
 
 export function useTasbihState() {
-  return useQuery(getTasbihQuery(useServices()));
+  return useQuery(createTasbihQuery(useServices()));
 }
 
 /** Each action reads the cache, not rendered props, so that taps between two renders all count. */
@@ -73,7 +73,7 @@ export function useTasbihActions() {
     resumeCounter: (id: string) => commitState(activateCounter(getState(), id, clock.getNow())),
     resumeUnnamedCounter: () => commitState(activateUnnamedCounter(getState(), clock.getNow())),
     async startDuaCount(duaCounter: DuaCounter) {
-      const state = await queryClient.ensureQueryData(getTasbihQuery(services));
+      const state = await queryClient.ensureQueryData(createTasbihQuery(services));
       commitState(activateDuaCounter(state, duaCounter, clock.getNow()));
     },
     renameCounter(id: string, name: string) {

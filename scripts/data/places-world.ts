@@ -11,7 +11,7 @@ type CityNameRow = Record<'geonames_id' | 'country' | 'name_en' | 'name_bn' | 'a
 
 interface CityContext {
   /** Another city of the same country has the same name. */
-  hasNamesake: boolean;
+  hasDuplicateName: boolean;
   isListedForCountry: boolean;
 }
 
@@ -35,16 +35,16 @@ function getStateAbbreviation(city: GeoNamesCity): string {
   return city.country === 'US' ? city.regionCode.replace('US.', '') : '';
 }
 
-/** In Bangla, a region with no Bangla name appears only where it distinguishes namesakes. */
-function formatRegion(region: LocalizedText, country: LocalizedText, hasNamesake: boolean): LocalizedText {
-  const banglaRegion = region.bn || (hasNamesake ? region.en : '');
+/** In Bangla, a region with no Bangla name appears only where it distinguishes cities with the same name. */
+function formatRegion(region: LocalizedText, country: LocalizedText, hasDuplicateName: boolean): LocalizedText {
+  const banglaRegion = region.bn || (hasDuplicateName ? region.en : '');
   return {
     bn: [banglaRegion, country.bn].filter(Boolean).join(', '),
     en: [region.en, country.en].filter(Boolean).join(', '),
   };
 }
 
-function toCityRecord(city: GeoNamesCity, { hasNamesake, isListedForCountry }: CityContext): PlaceRecord {
+function toCityRecord(city: GeoNamesCity, { hasDuplicateName, isListedForCountry }: CityContext): PlaceRecord {
   const region = getRegionName(city.regionCode);
   const country = getCountryName(city.country);
   const countryNames = [country.en, country.bn, ...listCountryAliases(city.country)];
@@ -52,7 +52,7 @@ function toCityRecord(city: GeoNamesCity, { hasNamesake, isListedForCountry }: C
     id: `${CITY_ID_PREFIX}${city.id}`,
     geoNamesId: Number(city.id),
     name: { bn: city.name, en: city.name },
-    region: formatRegion(region, country, hasNamesake),
+    region: formatRegion(region, country, hasDuplicateName),
     country: city.country,
     district: null,
     lat: city.lat,
@@ -70,10 +70,10 @@ function toCityRecord(city: GeoNamesCity, { hasNamesake, isListedForCountry }: C
 /** `cities` are those of one country, largest first. */
 function toCountryRecords(cities: GeoNamesCity[]): PlaceRecord[] {
   const largestCities = cities.slice(0, CITIES_LISTED_PER_COUNTRY);
-  return groupBy(cities, (city) => city.name).flatMap((namesakes) =>
-    namesakes.map((city) =>
+  return groupBy(cities, (city) => city.name).flatMap((sameNameCities) =>
+    sameNameCities.map((city) =>
       toCityRecord(city, {
-        hasNamesake: namesakes.length > 1,
+        hasDuplicateName: sameNameCities.length > 1,
         isListedForCountry: isCapital(city) || largestCities.includes(city),
       }),
     ),

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@/lib/domain/place/place';
 import { toCurrentTimeZoneId } from '@/lib/domain/place/time-zone-aliases';
 import { DEGREE } from '@/lib/domain/sun/angle';
-import type { PlaceDirectory } from '@/lib/ports/place-search';
+import type { PlaceDirectory } from '@/lib/ports/place-directory';
 
 import { toPlace, type PlaceRow } from './place-rows';
 import type { ReadonlySqlDatabase } from './sql-database';

@@ -1,6 +1,6 @@
 import type { Alarm } from './alarm';
 import { type AlarmContext, getOccurrence, isActiveOnDate, type Occurrence } from './occurrence';
-import { getStrongestSound } from './sound';
+import { getHighestPrioritySound } from './sound';
 import type { AlarmSound } from '../settings/settings';
 import { formatIsoDate } from '../time/civil-date';
 import type { Instant } from '../time/instant';
@@ -20,7 +20,7 @@ export interface PlannedAlarm {
 
 function mergeOccurrences(occurrences: Occurrence[]): PlannedAlarm {
   const [{ kind, date, at }] = occurrences;
-  const sound = getStrongestSound(occurrences.map((occurrence) => occurrence.sound));
+  const sound = getHighestPrioritySound(occurrences.map((occurrence) => occurrence.sound));
   return { id: `${kind}-${formatIsoDate(date)}`, at, sound, occurrences };
 }
 

@@ -34,7 +34,7 @@ export function getSelectedSound({ kind, sound }: Alarm, context: SoundContext):
   return KINDS_WITH_SETTINGS_SOUND.includes(kind) ? getSettingsSound(context) : 'beep';
 }
 
-export function getStrongestSound(sounds: AlarmSound[]): AlarmSound {
+export function getHighestPrioritySound(sounds: AlarmSound[]): AlarmSound {
   return ALARM_SOUNDS.find((sound) => sounds.includes(sound)) ?? 'silent';
 }
 

@@ -10,7 +10,7 @@ export interface Place extends Coordinates {
   /** `district:dhaka`, `city:<GeoNames id>` or `gps:<id of the nearest bundled place>`. */
   id: string;
   name: LocalizedText;
-  /** What tells namesakes apart: a district's division, or a city's region and country. */
+  /** Distinguishes places with the same name: a district's division, or a city's region and country. */
   region: LocalizedText;
   /** ISO 3166-1 alpha-2. */
   country: string;

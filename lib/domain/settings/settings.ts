@@ -5,7 +5,7 @@ import { LANGUAGES } from '../text/language';
 
 export const METHODS = ['karachi', 'mwl', 'isna', 'egypt', 'ummAlQura'] as const;
 export const ASR_SCHOOLS = ['hanafi', 'standard'] as const;
-/** From the strongest to the weakest. */
+/** In descending priority, for alarms that ring in the same minute. */
 export const ALARM_SOUNDS = ['adhan', 'beep', 'silent'] as const;
 export const THEMES = ['system', 'light', 'dark'] as const;
 

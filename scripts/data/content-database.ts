@@ -1,9 +1,10 @@
 import { Database } from 'node-sqlite3-wasm';
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { CONTENT_DATABASE_PATH, CONTENT_MANIFEST_PATH, GENERATED_DIRECTORY, PROJECT_ROOT } from '../paths';
+import { listFilePaths } from './list-file-paths';
 
 const INPUT_DIRECTORIES = ['assets/data', 'scripts/data', 'lib/domain'];
 
@@ -11,12 +12,7 @@ const INPUT_DIRECTORIES = ['assets/data', 'scripts/data', 'lib/domain'];
 const PAGE_SIZE_BYTES = 16_384;
 
 function hashInputs(): string {
-  const filePaths = INPUT_DIRECTORIES.flatMap((directory) =>
-    readdirSync(path.join(PROJECT_ROOT, directory), { recursive: true, withFileTypes: true }),
-  )
-    .filter((entry) => entry.isFile())
-    .map((entry) => path.join(entry.parentPath, entry.name))
-    .sort();
+  const filePaths = INPUT_DIRECTORIES.flatMap((directory) => listFilePaths(path.join(PROJECT_ROOT, directory)));
   const hash = createHash('sha256');
   for (const filePath of [...filePaths, path.join(PROJECT_ROOT, 'package-lock.json')]) {
     hash.update(path.relative(PROJECT_ROOT, filePath)).update(readFileSync(filePath));

@@ -1,13 +1,7 @@
 import type { Place } from '@/lib/domain/place/place';
 import { foldText } from '@/lib/domain/search/fold';
 
-import { splitAliases } from './places-record';
-import { readCsv } from './read-csv';
-
-type DistrictRecord = Record<
-  'id' | 'name_en' | 'aliases_en' | 'name_bn' | 'aliases_bn' | 'division_en' | 'division_bn' | 'lat' | 'lon',
-  string
->;
+import { type DistrictRow, listDistrictNames, readDistrictRows } from './district-rows';
 
 const DISTRICT_SUFFIXES = ['district', 'zila', 'জেলা'].map(foldText);
 
@@ -20,30 +14,24 @@ function toLookupKey(name: string): string {
 
 type DistrictPlace = Place & { district: string };
 
-function toDistrictPlace(record: DistrictRecord): DistrictPlace {
+function toDistrictPlace(row: DistrictRow): DistrictPlace {
   return {
-    id: `district:${record.id}`,
-    name: { bn: record.name_bn, en: record.name_en },
-    region: { bn: record.division_bn, en: record.division_en },
+    id: `district:${row.id}`,
+    name: { bn: row.name_bn, en: row.name_en },
+    region: { bn: row.division_bn, en: row.division_en },
     country: 'BD',
-    district: record.id,
-    lat: Number(record.lat),
-    lon: Number(record.lon),
+    district: row.id,
+    lat: Number(row.lat),
+    lon: Number(row.lon),
     tz: 'Asia/Dhaka',
     source: 'district',
   };
 }
 
 const districtsByKey = new Map(
-  readCsv<DistrictRecord>('places/districts.csv').flatMap((record) => {
-    const names = [
-      record.id,
-      record.name_en,
-      record.name_bn,
-      ...splitAliases(record.aliases_en),
-      ...splitAliases(record.aliases_bn),
-    ];
-    const place = toDistrictPlace(record);
+  readDistrictRows().flatMap((row) => {
+    const names = [row.id, ...listDistrictNames(row)];
+    const place = toDistrictPlace(row);
     return names.filter(Boolean).map((name) => [toLookupKey(name), place] as const);
   }),
 );

@@ -3,6 +3,7 @@ import type { OfficialRamadanRow } from '@/lib/domain/fasting/district-data';
 import { parseWholeNumber } from '@/lib/domain/text/digits';
 import { type CivilDate, formatIsoDate } from '@/lib/domain/time/civil-date';
 
+import { assertNoErrors } from './assert-no-errors';
 import { findDistrict } from './district-lookup';
 import { parseSheetRecords, type SheetRecord } from './official-ramadan-csv';
 import { parseSheetRow, type SheetRow } from './official-ramadan-row';
@@ -14,12 +15,9 @@ export interface DistrictRamadanRow extends OfficialRamadanRow {
   districtId: string;
 }
 
-function assertNoErrors(errors: string[]): void {
-  if (errors.length === 0) return;
+function truncateErrors(errors: string[]): string[] {
   const omittedCount = errors.length - MAX_REPORTED_ERRORS;
-  const lines =
-    omittedCount > 0 ? [...errors.slice(0, MAX_REPORTED_ERRORS), `and ${omittedCount} more errors`] : errors;
-  throw new Error(lines.join('\n'));
+  return omittedCount > 0 ? [...errors.slice(0, MAX_REPORTED_ERRORS), `and ${omittedCount} more errors`] : errors;
 }
 
 /** Keeps the records of an unknown district name, which may be a misspelling of this one. */
@@ -42,7 +40,7 @@ function parseRows(records: SheetRecord[], tableStart: CivilDate): SheetRow[] {
       errors.push(`line ${record.lineNumber}: ${(error as Error).message}`);
     }
   }
-  assertNoErrors(errors);
+  assertNoErrors(truncateErrors(errors));
   return rows;
 }
 
@@ -90,8 +88,10 @@ export function parseOfficialRamadanFile(fileName: string, text: string, distric
     const records = parseSheetRecords(text);
     if (records.length === 0) throw new Error('no rows follow the header');
     const rows = parseRows(districtId ? omitOtherDistricts(records, districtId) : records, tableStart);
-    assertNoErrors([...findDayErrors(rows), ...findDateErrors(rows)]);
-    return rows.map(({ lineNumber, ...row }) => ({ hijriYear, ...row })).sort((a, b) => a.date - b.date);
+    assertNoErrors(truncateErrors([...findDayErrors(rows), ...findDateErrors(rows)]));
+    return rows
+      .map(({ lineNumber, ...row }) => ({ hijriYear, ...row }))
+      .sort((first, second) => first.date - second.date);
   } catch (error) {
     throw new Error(`${fileName} is invalid:\n${(error as Error).message}`, { cause: error });
   }

@@ -1,12 +1,9 @@
-import { splitAliases, type PlaceRecord } from './places-record';
+import { type DistrictRow, listDistrictNames, readDistrictRows } from './district-rows';
+import type { PlaceRecord } from './places-record';
 import { readCsv } from './read-csv';
 
 type LocalityRow = Record<'district' | 'name_en' | 'name_bn', string>;
 type UpazilaRow = LocalityRow & Record<'pcode' | 'lat' | 'lon', string>;
-type DistrictRow = Record<
-  'id' | 'name_en' | 'aliases_en' | 'name_bn' | 'aliases_bn' | 'division_en' | 'division_bn' | 'lat' | 'lon',
-  string
->;
 
 const DIVISIONS_BY_POPULATION = [
   'Dhaka',
@@ -53,7 +50,7 @@ function toDistrictRecord(row: DistrictRow, position: number): PlaceRecord {
     lon: Number(row.lon),
     tz: 'Asia/Dhaka',
     score: getDistrictScore(row),
-    searchNames: [row.name_en, row.name_bn, ...splitAliases(row.aliases_en), ...splitAliases(row.aliases_bn)],
+    searchNames: listDistrictNames(row),
     qualifiers: [row.division_en, row.division_bn, ...COMMON_QUALIFIERS],
     canNameFix: true,
     list: { name: 'districts', position },
@@ -90,7 +87,7 @@ function toFixRecord(row: UpazilaRow, district: PlaceRecord): PlaceRecord {
 }
 
 export function readBangladeshRecords(): PlaceRecord[] {
-  const districts = readCsv<DistrictRow>('places/districts.csv').sort(compareDistricts).map(toDistrictRecord);
+  const districts = readDistrictRows().sort(compareDistricts).map(toDistrictRecord);
   const upazilas = readCsv<UpazilaRow>('places/upazilas.csv');
   const localities = readCsv<LocalityRow>('places/localities.csv');
 

@@ -19,7 +19,3 @@ export interface PlaceRecord extends Omit<Place, 'source'> {
   canNameFix: boolean;
   list?: { name: 'districts' | 'suggested'; position: number };
 }
-
-export function splitAliases(cell: string): string[] {
-  return cell.split('|').filter(Boolean);
-}

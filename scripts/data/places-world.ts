@@ -2,10 +2,10 @@ import type { LocalizedText } from '@/lib/domain/text/language';
 
 import { groupBy } from './group-by';
 import { isCapital, readGeoNamesCities, type GeoNamesCity } from './places-geonames';
-import { CITY_ID_PREFIX, splitAliases, type PlaceRecord } from './places-record';
+import { CITY_ID_PREFIX, type PlaceRecord } from './places-record';
 import { getCountryName, getRegionName, listCountryAliases } from './places-regions';
 import { findTimeZone } from './places-time-zones';
-import { readCsv } from './read-csv';
+import { readCsv, splitAliases } from './read-csv';
 
 type CityNameRow = Record<'geonames_id' | 'country' | 'name_en' | 'name_bn' | 'aliases' | 'suggested', string>;
 

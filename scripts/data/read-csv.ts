@@ -9,3 +9,7 @@ export function readCsv<Row>(relativePath: string): Row[] {
   const text = readFileSync(path.join(DATA_DIRECTORY, relativePath), 'utf8');
   return parse(text, { columns: true, bom: true, skip_empty_lines: true }) as Row[];
 }
+
+export function splitAliases(cell: string): string[] {
+  return cell.split('|').filter(Boolean);
+}

@@ -4,11 +4,12 @@ import * as v from 'valibot';
 
 import { LEARN_SECTION_IDS, type Article } from '@/lib/domain/articles/article';
 
+import { assertNoErrors } from '../assert-no-errors';
 import { createBlockSchema, type ReferenceTargets } from './block-schema';
 import { findDuplicates } from '../content/duplicates';
 import { AliasesSchema, BanglaTextSchema, createListSchema, LocalizedTextSchema, TextSchema } from '../content/schemas';
 import { createSourcesSchema } from '../content/source-schema';
-import { assertNoErrors, parseYamlFiles, type YamlFile } from '../content/yaml-files';
+import { parseYamlFiles, type YamlFile } from '../content/yaml-files';
 
 export interface ArticleEntry extends Article {
   aliases: string[];

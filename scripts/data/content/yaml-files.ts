@@ -1,9 +1,11 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
 import { parseDocument } from 'yaml';
 
 import { DATA_DIRECTORY } from '../../paths';
+import { assertNoErrors } from '../assert-no-errors';
+import { listFilePaths } from '../list-file-paths';
 
 export interface YamlFile {
   /** Relative to `DATA_DIRECTORY`, with forward slashes. */
@@ -13,18 +15,12 @@ export interface YamlFile {
 
 /** Reads every visible file under `directory`, sorted by path, so that a misnamed file fails validation. */
 export function readYamlFiles(directory: string): YamlFile[] {
-  return readdirSync(path.join(DATA_DIRECTORY, directory), { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile() && !entry.name.startsWith('.'))
-    .map((entry) => path.join(entry.parentPath, entry.name))
-    .sort()
+  return listFilePaths(path.join(DATA_DIRECTORY, directory))
+    .filter((filePath) => !path.basename(filePath).startsWith('.'))
     .map((filePath) => ({
       path: path.relative(DATA_DIRECTORY, filePath).replaceAll(path.sep, '/'),
       text: readFileSync(filePath, 'utf8'),
     }));
-}
-
-export function assertNoErrors(errors: string[]): void {
-  if (errors.length > 0) throw new Error(errors.join('\n'));
 }
 
 function formatIssue(file: YamlFile, issue: v.BaseIssue<unknown>): string {

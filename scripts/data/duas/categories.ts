@@ -3,12 +3,13 @@ import * as v from 'valibot';
 import { DUA_CATEGORY_IDS, type DuaCategory, type DuaCategoryId, type DuaGroup } from '@/lib/domain/duas/category';
 import type { Dua } from '@/lib/domain/duas/dua';
 
+import { assertNoErrors } from '../assert-no-errors';
 import type { DuaEntry } from './entries';
 import { toDuaSummary } from './summary';
 import { createParserSchema } from '../../parser-schema';
 import { findDuplicates } from '../content/duplicates';
 import { createListSchema, IdSchema, LocalizedTextSchema } from '../content/schemas';
-import { assertNoErrors, parseYamlFiles, type YamlFile } from '../content/yaml-files';
+import { parseYamlFiles, type YamlFile } from '../content/yaml-files';
 
 export const CATEGORY_DIRECTORY = 'duas/categories';
 

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import { DUA_KINDS, type Dua, type DuaPart } from '@/lib/domain/duas/dua';
 
+import { assertNoErrors } from '../assert-no-errors';
 import { VowelledArabicSchema } from './arabic-schema';
 import { findDuplicates } from '../content/duplicates';
 import { createPassageSchema } from '../content/quran-schemas';
@@ -17,7 +18,7 @@ import {
   PositiveIntegerSchema,
 } from '../content/schemas';
 import { createSourcesSchema } from '../content/source-schema';
-import { assertNoErrors, parseYamlFiles, type YamlFile } from '../content/yaml-files';
+import { parseYamlFiles, type YamlFile } from '../content/yaml-files';
 
 export interface DuaEntry extends Dua {
   aliases: string[];

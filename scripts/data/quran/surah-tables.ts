@@ -5,7 +5,7 @@ import { listSurahNameKeys } from '@/lib/domain/quran/surah-name';
 import { toPhoneticKey } from '@/lib/domain/search/phonetic';
 
 import { insertRows } from '../insert-rows';
-import { readCsv } from '../read-csv';
+import { readCsv, splitAliases } from '../read-csv';
 import { SOURCE_SURAHS } from './source-text';
 
 const SURAHS_FILE = 'quran/surahs.csv';
@@ -49,7 +49,7 @@ function toSurahRow({ aliases, ...columns }: SurahCsvRow) {
 }
 
 function toNameRows(row: SurahCsvRow) {
-  const names = [row.name_bn, row.name_ar, row.name_en, ...row.aliases.split('|').filter(Boolean)];
+  const names = [row.name_bn, row.name_ar, row.name_en, ...splitAliases(row.aliases)];
   const keys = new Set(names.flatMap(listSurahNameKeys));
   return [...keys].map((key) => ({ surah: Number(row.number), folded: key, phonetic: toPhoneticKey(key) }));
 }

@@ -16,7 +16,7 @@ import { toLatinDigits } from '@/lib/domain/text/digits';
 import { type CivilDate, parseIsoDate } from '@/lib/domain/time/civil-date';
 import { getCivilDate } from '@/lib/domain/time/time-zone';
 
-import { findDistrict } from './data/district-lookup';
+import { findDistrict } from './data/districts/district-lookup';
 import { createParserSchema } from './parser-schema';
 
 export const USAGE = `Usage: npm run -s timetable -- <place> [options]

@@ -4,7 +4,7 @@ import type { DayTimes, TimeField } from '@/lib/domain/prayer/day-times';
 import { createTimetable, type Timetable } from '@/lib/domain/prayer/timetable';
 import { type CivilDate, formatIsoDate } from '@/lib/domain/time/civil-date';
 
-import { readDistrictData } from './data/district-data';
+import { readDistrictData } from './data/districts/district-data';
 import { formatClockTime } from './format-clock-time';
 import { runScript } from './run-script';
 import { parseTimetableOptions, USAGE } from './timetable-options';

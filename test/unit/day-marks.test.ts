@@ -3,7 +3,7 @@ import { listDayMarks, listMarkedRanges } from '@/lib/domain/calendar/day-marks'
 import { countForbiddenFasts, getForbiddenFast } from '@/lib/domain/fasting/forbidden-fasts';
 import { createRange } from '@/lib/domain/math';
 import { createCivilDate, formatIsoDate, parseIsoDate } from '@/lib/domain/time/civil-date';
-import { readDistrictData } from '@/scripts/data/district-data';
+import { readDistrictData } from '@/scripts/data/districts/district-data';
 
 import { createTestTimetable, DHAKA } from '../support/calculation';
 

@@ -1,7 +1,7 @@
 import { parseIsoDate } from '@/lib/domain/time/civil-date';
 import { createFastingFormatter } from '@/lib/i18n/fasting-formatter';
 import { createFormatter } from '@/lib/i18n/formatter';
-import { readDistrictData } from '@/scripts/data/district-data';
+import { readDistrictData } from '@/scripts/data/districts/district-data';
 
 import { createTestTimetable, DHAKA, LONDON } from '../support/calculation';
 

@@ -7,8 +7,8 @@ import {
 } from '@/lib/domain/fasting/fasting-table';
 import { createRange } from '@/lib/domain/math';
 import { formatIsoDate, parseIsoDate } from '@/lib/domain/time/civil-date';
-import { readDistrictData } from '@/scripts/data/district-data';
-import { findDistrict } from '@/scripts/data/district-lookup';
+import { readDistrictData } from '@/scripts/data/districts/district-data';
+import { findDistrict } from '@/scripts/data/districts/district-lookup';
 import { readCsv } from '@/scripts/data/read-csv';
 import { formatClockTime } from '@/scripts/format-clock-time';
 

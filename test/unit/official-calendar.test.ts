@@ -1,7 +1,7 @@
 import { createDistrictRepository } from '@/lib/adapters/sqlite/district-repository';
 import { parseIsoDate } from '@/lib/domain/time/civil-date';
 import { MINUTE_MS } from '@/lib/domain/time/instant';
-import { findDistrict } from '@/scripts/data/district-lookup';
+import { findDistrict } from '@/scripts/data/districts/district-lookup';
 import { groupBy } from '@/scripts/data/group-by';
 import { readCsv } from '@/scripts/data/read-csv';
 

@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { localizeDigits } from '@/lib/domain/text/digits';
 import { parseIsoDate } from '@/lib/domain/time/civil-date';
-import { findDistrict } from '@/scripts/data/district-lookup';
-import { parseOfficialRamadanFile } from '@/scripts/data/official-ramadan-file';
+import { findDistrict } from '@/scripts/data/districts/district-lookup';
+import { parseOfficialRamadanFile } from '@/scripts/data/ramadan/sheet-file';
 import { readCsv } from '@/scripts/data/read-csv';
 import { DATA_DIRECTORY } from '@/scripts/paths';
 

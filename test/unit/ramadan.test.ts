@@ -1,6 +1,6 @@
 import { getCurrentOrNextRamadan, getRamadan, isRamadanDay } from '@/lib/domain/fasting/ramadan';
 import { formatIsoDate, parseIsoDate } from '@/lib/domain/time/civil-date';
-import { readDistrictData } from '@/scripts/data/district-data';
+import { readDistrictData } from '@/scripts/data/districts/district-data';
 
 import { computeClockTimes, createTestTimetable, DHAKA, RIYADH } from '../support/calculation';
 

@@ -3,13 +3,13 @@ import type { Database } from 'node-sqlite3-wasm';
 import { splitFoldedWords } from '@/lib/domain/search/fold';
 import { encodeIndexText } from '@/lib/domain/search/index-text';
 
-import { groupBy } from './group-by';
-import { insertRows } from './insert-rows';
-import { readBangladeshRecords } from './places-bangladesh';
-import { listKeyRows } from './places-keys';
-import { CITY_ID_PREFIX, type PlaceRecord } from './places-record';
-import { toPortableTimeZoneId } from './places-time-zones';
-import { readWorldRecords } from './places-world';
+import { groupBy } from '../group-by';
+import { insertRows } from '../insert-rows';
+import { readBangladeshRecords } from './bangladesh';
+import { CITY_ID_PREFIX, type PlaceRecord } from './place-record';
+import { listKeyRows } from './search-keys';
+import { toPortableTimeZoneId } from './time-zones';
+import { readWorldRecords } from './world';
 
 /** Coordinates are stored as integers of about 11 m, which take 3 bytes against a REAL's 8. */
 const UNITS_PER_DEGREE = 10_000;

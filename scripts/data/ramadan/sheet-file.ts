@@ -3,10 +3,10 @@ import type { OfficialRamadanRow } from '@/lib/domain/fasting/district-data';
 import { parseWholeNumber } from '@/lib/domain/text/digits';
 import { type CivilDate, formatIsoDate } from '@/lib/domain/time/civil-date';
 
-import { assertNoErrors } from './assert-no-errors';
-import { findDistrict } from './district-lookup';
-import { parseSheetRecords, type SheetRecord } from './official-ramadan-csv';
-import { parseSheetRow, type SheetRow } from './official-ramadan-row';
+import { assertNoErrors } from '../assert-no-errors';
+import { parseSheetRecords, type SheetRecord } from './sheet-csv';
+import { parseSheetRow, type SheetRow } from './sheet-row';
+import { findDistrict } from '../districts/district-lookup';
 
 const MIN_RAMADAN_DAYS = 29;
 const MAX_REPORTED_ERRORS = 20;

@@ -9,11 +9,11 @@ import { type CivilDate, formatIsoDate } from '@/lib/domain/time/civil-date';
 import { type Instant, MINUTE_MS } from '@/lib/domain/time/instant';
 import { getInstantAt } from '@/lib/domain/time/time-zone';
 
-import { formatClockTime } from '../format-clock-time';
-import { createParserSchema } from '../parser-schema';
-import { findDistrict } from './district-lookup';
-import { parseClockTime, parseDateCandidates } from './official-ramadan-cells';
-import type { SheetRecord } from './official-ramadan-csv';
+import { parseClockTime, parseDateCandidates } from './sheet-cells';
+import type { SheetRecord } from './sheet-csv';
+import { formatClockTime } from '../../format-clock-time';
+import { createParserSchema } from '../../parser-schema';
+import { findDistrict } from '../districts/district-lookup';
 
 const MAX_SUN_DEVIATION_MIN = 10;
 const MAX_DATE_DEVIATION_DAYS = 2;

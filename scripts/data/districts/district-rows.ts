@@ -1,4 +1,4 @@
-import { readCsv, splitAliases } from './read-csv';
+import { readCsv, splitAliases } from '../read-csv';
 
 export type DistrictRow = Record<
   'id' | 'name_en' | 'aliases_en' | 'name_bn' | 'aliases_bn' | 'division_en' | 'division_bn' | 'lat' | 'lon',

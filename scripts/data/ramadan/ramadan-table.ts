@@ -2,9 +2,9 @@ import type { Database } from 'node-sqlite3-wasm';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { DATA_DIRECTORY } from '../paths';
-import { insertRows } from './insert-rows';
-import { type DistrictRamadanRow, parseOfficialRamadanFile } from './official-ramadan-file';
+import { DATA_DIRECTORY } from '../../paths';
+import { insertRows } from '../insert-rows';
+import { type DistrictRamadanRow, parseOfficialRamadanFile } from './sheet-file';
 
 const RAMADAN_DIRECTORY = path.join(DATA_DIRECTORY, 'ramadan');
 

@@ -1,6 +1,6 @@
 import { find as findBoundaryTimeZones } from 'geo-tz/all';
 
-import type { GeoNamesCity } from './places-geonames';
+import type { GeoNamesCity } from './geonames';
 
 /** Ids that Android 7's zone data lacks, where `Intl` throws, each mapped to an older id with the same offsets. */
 const OLDER_EQUIVALENTS: Record<string, string> = {

@@ -1,11 +1,11 @@
 import type { LocalizedText } from '@/lib/domain/text/language';
 
-import { groupBy } from './group-by';
-import { isCapital, readGeoNamesCities, type GeoNamesCity } from './places-geonames';
-import { CITY_ID_PREFIX, type PlaceRecord } from './places-record';
-import { getCountryName, getRegionName, listCountryAliases } from './places-regions';
-import { findTimeZone } from './places-time-zones';
-import { readCsv, splitAliases } from './read-csv';
+import { groupBy } from '../group-by';
+import { readCsv, splitAliases } from '../read-csv';
+import { isCapital, readGeoNamesCities, type GeoNamesCity } from './geonames';
+import { CITY_ID_PREFIX, type PlaceRecord } from './place-record';
+import { getCountryName, getRegionName, listCountryAliases } from './regions';
+import { findTimeZone } from './time-zones';
 
 type CityNameRow = Record<'geonames_id' | 'country' | 'name_en' | 'name_bn' | 'aliases' | 'suggested', string>;
 

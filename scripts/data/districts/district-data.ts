@@ -1,7 +1,7 @@
 import type { DistrictData } from '@/lib/domain/fasting/district-data';
 
 import { readDistrictEdges } from './district-edges';
-import { readOfficialRamadanRows } from './official-ramadan';
+import { readOfficialRamadanRows } from '../ramadan/ramadan-table';
 
 /** The data of `districtId`, or else of all districts, by id. Reads the source files, not the content database. */
 export function readDistrictData(districtId?: string): Map<string, DistrictData> {

@@ -9,8 +9,8 @@ import {
   toPlaceKey,
 } from '@/lib/domain/search/place-query';
 
-import { groupBy } from './group-by';
-import type { PlaceRecord } from './places-record';
+import { groupBy } from '../group-by';
+import type { PlaceRecord } from './place-record';
 
 type KeyRow = {
   key_type: PlaceKeyType;

@@ -2,8 +2,8 @@ import type { Database } from 'node-sqlite3-wasm';
 
 import type { DistrictData } from '@/lib/domain/fasting/district-data';
 
-import { insertRows } from './insert-rows';
-import { readCsv } from './read-csv';
+import { insertRows } from '../insert-rows';
+import { readCsv } from '../read-csv';
 
 type EdgeRecord = Record<'id' | 'east_lat' | 'east_lon' | 'west_lat' | 'west_lon', string>;
 

@@ -1,6 +1,6 @@
-import { type DistrictRow, listDistrictNames, readDistrictRows } from './district-rows';
-import type { PlaceRecord } from './places-record';
-import { readCsv } from './read-csv';
+import { readCsv } from '../read-csv';
+import type { PlaceRecord } from './place-record';
+import { type DistrictRow, listDistrictNames, readDistrictRows } from '../districts/district-rows';
 
 type LocalityRow = Record<'district' | 'name_en' | 'name_bn', string>;
 type UpazilaRow = LocalityRow & Record<'pcode' | 'lat' | 'lon', string>;

@@ -7,7 +7,13 @@ import { LEARN_SECTION_IDS, type Article } from '@/lib/domain/articles/article';
 import { assertNoErrors } from '../assert-no-errors';
 import { createBlockSchema, type ReferenceTargets } from './block-schema';
 import { findDuplicates } from '../content/duplicates';
-import { AliasesSchema, BanglaTextSchema, createListSchema, LocalizedTextSchema, TextSchema } from '../content/schemas';
+import {
+  aliasesSchema,
+  banglaTextSchema,
+  createListSchema,
+  localizedTextSchema,
+  nonEmptyTextSchema,
+} from '../content/schemas';
 import { createSourcesSchema } from '../content/source-schema';
 import { parseYamlFiles, type YamlFile } from '../content/yaml-files';
 
@@ -18,7 +24,7 @@ export interface ArticleEntry extends Article {
 const PATH_PATTERN = /^articles\/([a-z]+)\/\d\d-([a-z0-9-]+)\.yaml$/;
 
 // The package's own entry point imports React Native, which Node cannot load, so this reads its glyph map.
-const IconSchema = v.picklist(Object.keys(ioniconsGlyphMap), ({ received }) => `${received} is not an Ionicons name`);
+const iconSchema = v.picklist(Object.keys(ioniconsGlyphMap), ({ received }) => `${received} is not an Ionicons name`);
 
 function createBodySchema(textSchema: v.GenericSchema<string>, targets: ReferenceTargets) {
   const blocksSchema = createListSchema(createBlockSchema(textSchema, targets));
@@ -31,13 +37,13 @@ function createBodySchema(textSchema: v.GenericSchema<string>, targets: Referenc
 
 function createArticleSchema(targets: ReferenceTargets) {
   return v.strictObject({
-    icon: IconSchema,
-    title: LocalizedTextSchema,
-    summary: LocalizedTextSchema,
-    aliases: AliasesSchema,
+    icon: iconSchema,
+    title: localizedTextSchema,
+    summary: localizedTextSchema,
+    aliases: aliasesSchema,
     body: v.strictObject({
-      bn: createBodySchema(BanglaTextSchema, targets),
-      en: v.nullish(createBodySchema(TextSchema, targets), null),
+      bn: createBodySchema(banglaTextSchema, targets),
+      en: v.nullish(createBodySchema(nonEmptyTextSchema, targets), null),
     }),
     sources: createSourcesSchema(targets.database),
   });
@@ -56,7 +62,7 @@ export function parseArticles(files: YamlFile[], database: Database): ArticleEnt
   assertNoErrors(findDuplicates(locations).map(({ path, id }) => `${path}: the id "${id}" is a duplicate`));
 
   // Articles link to each other, so a first pass reads every title.
-  const articles = parseYamlFiles(files, v.object({ title: LocalizedTextSchema })).map(({ title }, index) => ({
+  const articles = parseYamlFiles(files, v.object({ title: localizedTextSchema })).map(({ title }, index) => ({
     id: locations[index].id,
     title,
   }));

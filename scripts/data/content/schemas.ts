@@ -1,19 +1,19 @@
 import * as v from 'valibot';
 
-export const IdSchema = v.pipe(v.string(), v.regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'an id must be in kebab-case'));
+export const idSchema = v.pipe(v.string(), v.regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'an id must be in kebab-case'));
 
-export const PositiveIntegerSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
+export const positiveIntegerSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
 
-export const TextSchema = v.pipe(v.string(), v.trim(), v.nonEmpty('the text is empty'));
+export const nonEmptyTextSchema = v.pipe(v.string(), v.trim(), v.nonEmpty('the text is empty'));
 
-export const BanglaTextSchema = v.pipe(
-  TextSchema,
+export const banglaTextSchema = v.pipe(
+  nonEmptyTextSchema,
   v.check((text) => !/[0-9]/.test(text), 'Bangla text has Latin digits'),
 );
 
-export const LocalizedTextSchema = v.strictObject({ bn: BanglaTextSchema, en: TextSchema });
+export const localizedTextSchema = v.strictObject({ bn: banglaTextSchema, en: nonEmptyTextSchema });
 
-export const AliasesSchema = v.optional(v.array(TextSchema), []);
+export const aliasesSchema = v.optional(v.array(nonEmptyTextSchema), []);
 
 export function createListSchema<Item>(itemSchema: v.GenericSchema<unknown, Item>) {
   return v.pipe(v.array(itemSchema), v.nonEmpty('the list is empty'));

@@ -7,17 +7,17 @@ import { createVerseRangeSchema } from './quran-schemas';
 import {
   createKeyedUnionSchema,
   createListSchema,
-  LocalizedTextSchema,
+  localizedTextSchema,
   mapSchema,
-  PositiveIntegerSchema,
+  positiveIntegerSchema,
 } from './schemas';
 
 const BOOKS_REQUIRING_GRADE: HadithBook[] = ['abudawud', 'tirmidhi', 'nasai', 'ibnmajah'];
 
-const GradesSchema = v.optional(v.array(v.strictObject({ grade: v.picklist(GRADES), by: v.picklist(GRADERS) })), []);
+const gradesSchema = v.optional(v.array(v.strictObject({ grade: v.picklist(GRADES), by: v.picklist(GRADERS) })), []);
 
-const HadithSchema = v.pipe(
-  v.strictObject({ book: v.picklist(HADITH_BOOKS), number: PositiveIntegerSchema, grades: GradesSchema }),
+const hadithSchema = v.pipe(
+  v.strictObject({ book: v.picklist(HADITH_BOOKS), number: positiveIntegerSchema, grades: gradesSchema }),
   v.forward(
     v.check(
       ({ book, grades }) => grades.length > 0 || !BOOKS_REQUIRING_GRADE.includes(book),
@@ -27,15 +27,15 @@ const HadithSchema = v.pipe(
   ),
 );
 
-const CitationSchema = v.strictObject({ citation: LocalizedTextSchema, grades: GradesSchema });
+const citationSchema = v.strictObject({ citation: localizedTextSchema, grades: gradesSchema });
 
 export function createSourcesSchema(database: Database) {
   const quranSchema = v.strictObject({ quran: createVerseRangeSchema(database) });
   return createListSchema(
     createKeyedUnionSchema<Source>({
-      book: mapSchema(HadithSchema, (hadith) => ({ kind: 'hadith', ...hadith })),
+      book: mapSchema(hadithSchema, (hadith) => ({ kind: 'hadith', ...hadith })),
       quran: mapSchema(quranSchema, ({ quran }) => ({ kind: 'quran', range: quran })),
-      citation: mapSchema(CitationSchema, (citation) => ({ kind: 'citation', ...citation })),
+      citation: mapSchema(citationSchema, (citation) => ({ kind: 'citation', ...citation })),
     }),
   );
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { TextSchema } from '../content/schemas';
+import { nonEmptyTextSchema } from '../content/schemas';
 
 const ARABIC_TEXT_PATTERN = /^[\u0600-\u06FF\p{P} ]+$/u;
 
@@ -14,9 +14,9 @@ function listUnvowelledWords(text: string): string[] {
   return text.split(' ').filter((word) => UNVOWELLED_CONSONANT.test(word.replace(ASSIMILATED_LAM, '')));
 }
 
-export const VowelledArabicSchema = v.config(
+export const vowelledArabicSchema = v.config(
   v.pipe(
-    TextSchema,
+    nonEmptyTextSchema,
     v.regex(ARABIC_TEXT_PATTERN, 'the text has a character that is not Arabic'),
     v.check(
       (text) => listUnvowelledWords(text).length === 0,

@@ -8,7 +8,7 @@ import type { DuaEntry } from './entries';
 import { toDuaSummary } from './summary';
 import { createParserSchema } from '../../parser-schema';
 import { findDuplicates } from '../content/duplicates';
-import { createListSchema, IdSchema, LocalizedTextSchema } from '../content/schemas';
+import { createListSchema, idSchema, localizedTextSchema } from '../content/schemas';
 import { parseYamlFiles, type YamlFile } from '../content/yaml-files';
 
 export const CATEGORY_DIRECTORY = 'duas/categories';
@@ -23,8 +23,8 @@ function getCategoryPath(id: DuaCategoryId): string {
 function createCategorySchema(duas: Dua[]) {
   const summariesById = new Map(duas.map((dua) => [dua.id, toDuaSummary(dua)]));
   const duaSchema = createParserSchema((id) => summariesById.get(id) ?? null, 'the id of a dua');
-  const groupSchema = v.strictObject({ id: IdSchema, title: LocalizedTextSchema, duas: createListSchema(duaSchema) });
-  return v.strictObject({ note: v.nullish(LocalizedTextSchema, null), groups: createListSchema(groupSchema) });
+  const groupSchema = v.strictObject({ id: idSchema, title: localizedTextSchema, duas: createListSchema(duaSchema) });
+  return v.strictObject({ note: v.nullish(localizedTextSchema, null), groups: createListSchema(groupSchema) });
 }
 
 /** Returns exactly one file for each of `DUA_CATEGORY_IDS`, in that order. */

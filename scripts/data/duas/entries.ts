@@ -4,18 +4,18 @@ import * as v from 'valibot';
 import { DUA_KINDS, type Dua, type DuaPart } from '@/lib/domain/duas/dua';
 
 import { assertNoErrors } from '../assert-no-errors';
-import { VowelledArabicSchema } from './arabic-schema';
+import { vowelledArabicSchema } from './arabic-schema';
 import { findDuplicates } from '../content/duplicates';
 import { createPassageSchema } from '../content/quran-schemas';
 import {
-  AliasesSchema,
-  BanglaTextSchema,
+  aliasesSchema,
+  banglaTextSchema,
   createKeyedUnionSchema,
   createListSchema,
-  IdSchema,
-  LocalizedTextSchema,
+  idSchema,
+  localizedTextSchema,
   mapSchema,
-  PositiveIntegerSchema,
+  positiveIntegerSchema,
 } from '../content/schemas';
 import { createSourcesSchema } from '../content/source-schema';
 import { parseYamlFiles, type YamlFile } from '../content/yaml-files';
@@ -26,14 +26,14 @@ export interface DuaEntry extends Dua {
 }
 
 const PART_FIELDS = {
-  label: v.nullish(LocalizedTextSchema, null),
-  pronunciation: BanglaTextSchema,
-  meaning: BanglaTextSchema,
-  repeat: v.optional(PositiveIntegerSchema, 1),
+  label: v.nullish(localizedTextSchema, null),
+  pronunciation: banglaTextSchema,
+  meaning: banglaTextSchema,
+  repeat: v.optional(positiveIntegerSchema, 1),
 };
 
 function createPartSchema(database: Database) {
-  const arabicPartSchema = v.strictObject({ ...PART_FIELDS, arabic: VowelledArabicSchema });
+  const arabicPartSchema = v.strictObject({ ...PART_FIELDS, arabic: vowelledArabicSchema });
   const quranPartSchema = v.strictObject({ ...PART_FIELDS, quran: createPassageSchema(database) });
   return createKeyedUnionSchema<DuaPart>({
     arabic: mapSchema(arabicPartSchema, ({ repeat, ...part }) => ({ ...part, quranRange: null, repeatCount: repeat })),
@@ -48,13 +48,13 @@ function createPartSchema(database: Database) {
 
 function createDuaSchema(database: Database) {
   return v.strictObject({
-    id: IdSchema,
-    title: LocalizedTextSchema,
-    aliases: AliasesSchema,
+    id: idSchema,
+    title: localizedTextSchema,
+    aliases: aliasesSchema,
     kind: v.optional(v.picklist(DUA_KINDS), 'dua'),
-    usage: LocalizedTextSchema,
+    usage: localizedTextSchema,
     parts: createListSchema(createPartSchema(database)),
-    note: v.nullish(LocalizedTextSchema, null),
+    note: v.nullish(localizedTextSchema, null),
     sources: createSourcesSchema(database),
   });
 }

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as textModule from '@/components/ui/Text';
 import { updateSettings } from '@/lib/store/settings';
 
+import { advanceClock } from '../support/advance-clock';
 import { renderApp } from '../support/render-app';
 
 /** The test renderer has no layout engine, so this dispatches the chart's layout event. */
@@ -12,20 +13,15 @@ async function renderDuhaScreen(options) {
   return runtime;
 }
 
-async function advanceOneSecond({ services }) {
-  services.clock.now += 1000;
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-}
-
 afterEach(() => jest.restoreAllMocks());
 
 test('a tick renders countdowns and no other text', async () => {
   const renderText = jest.spyOn(textModule, 'Text');
   const runtime = await renderDuhaScreen();
-  await advanceOneSecond(runtime);
+  await advanceClock(runtime, 1000);
   renderText.mockClear();
 
-  await advanceOneSecond(runtime);
+  await advanceClock(runtime, 1000);
 
   const renderedRoles = new Set(renderText.mock.calls.map(([props]) => props.role));
   expect(renderedRoles).toEqual(new Set(['timer']));
@@ -41,7 +37,7 @@ test("the chart's accessible name has its times and the sun's altitude", async (
 
 test("tomorrow's times replace today's at Dhuhr", async () => {
   const runtime = await renderDuhaScreen({ now: '2027-01-15T12:07:59+06:00' });
-  await advanceOneSecond(runtime);
+  await advanceClock(runtime, 1000);
   expect(screen.getByText("Tomorrow's times")).toBeOnTheScreen();
 });
 

@@ -1,23 +1,19 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import * as textModule from '@/components/ui/Text';
 
+import { advanceClock } from '../support/advance-clock';
 import { renderApp } from '../support/render-app';
-
-async function advanceOneSecond({ services }) {
-  services.clock.now += 1000;
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-}
 
 afterEach(() => jest.restoreAllMocks());
 
 test('a tick renders the countdown and no table row', async () => {
   const renderText = jest.spyOn(textModule, 'Text');
   const runtime = await renderApp('/fasting');
-  await advanceOneSecond(runtime);
+  await advanceClock(runtime, 1000);
   renderText.mockClear();
 
-  await advanceOneSecond(runtime);
+  await advanceClock(runtime, 1000);
 
   expect(renderText.mock.calls.map(([props]) => props.role)).toEqual(['timer']);
 });

@@ -8,12 +8,8 @@ import { chooseGpsPlace } from '@/lib/store/gps';
 
 import { createFakeScheduler } from '../stand-ins/fake-scheduler';
 import { createFakePlaceSearch } from '../stand-ins/place-search';
+import { advanceClock } from '../support/advance-clock';
 import { renderApp } from '../support/render-app';
-
-async function advanceClock({ services }, durationMs) {
-  services.clock.now += durationMs;
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-}
 
 afterEach(() => jest.restoreAllMocks());
 

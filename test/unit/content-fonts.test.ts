@@ -1,6 +1,5 @@
-import { openSync } from 'fontkit';
-
 import { openBuiltContentDatabase } from '../stand-ins/node-database';
+import { listMissingCharacters } from '../support/font-coverage';
 
 const ARABIC_FONT = '@expo-google-fonts/amiri-quran/400Regular/AmiriQuran_400Regular.ttf';
 
@@ -15,11 +14,6 @@ function collectTexts(node: object): void {
   }
 }
 
-function listMissingCharacters(fontModule: string, texts: string[]): string[] {
-  const font = openSync(require.resolve(fontModule));
-  return [...new Set(texts.join(''))].filter((character) => !font.hasGlyphForCodePoint(character.codePointAt(0)));
-}
-
 beforeAll(async () => {
   const database = openBuiltContentDatabase();
   for (const table of ['duas', 'dua_categories', 'articles']) {
@@ -30,10 +24,10 @@ beforeAll(async () => {
 });
 
 test('the Arabic font has every Arabic character of the duas and articles', () => {
-  expect(listMissingCharacters(ARABIC_FONT, arabicTexts)).toEqual([]);
+  expect(listMissingCharacters(ARABIC_FONT, arabicTexts.join(''))).toEqual([]);
 });
 
 test.each(['400Regular', '600SemiBold', '700Bold'])('the %s interface font has every other character', (weight) => {
   const fontModule = `@expo-google-fonts/noto-sans-bengali/${weight}/NotoSansBengali_${weight}.ttf`;
-  expect(listMissingCharacters(fontModule, otherTexts)).toEqual([]);
+  expect(listMissingCharacters(fontModule, otherTexts.join(''))).toEqual([]);
 });

@@ -1,4 +1,3 @@
-import { openSync } from 'fontkit';
 import { QuranValidator } from 'quran-validator';
 
 import { formatVerseKey, type Verse } from '@/lib/domain/quran/verse';
@@ -6,6 +5,7 @@ import { applyReplacements, type Replacement } from '@/lib/domain/search/replace
 import { getQuranArabic } from '@/scripts/data/quran/quran-arabic';
 
 import { openBuiltContentDatabase } from '../stand-ins/node-database';
+import { listMissingCharacters } from '../support/font-coverage';
 
 const ARABIC_FONT = '@expo-google-fonts/amiri-quran/400Regular/AmiriQuran_400Regular.ttf';
 const BANGLA_FONT = '@expo-google-fonts/noto-sans-bengali/400Regular/NotoSansBengali_400Regular.ttf';
@@ -44,11 +44,6 @@ function getTranslation(key: string): string {
 
 function foldNotation(arabic: string): string {
   return applyReplacements(arabic, NOTATION_REPLACEMENTS);
-}
-
-function listMissingCharacters(fontModule: string, text: string): string[] {
-  const font = openSync(require.resolve(fontModule));
-  return [...new Set(text)].filter((character) => !font.hasGlyphForCodePoint(character.codePointAt(0)));
 }
 
 test('the database holds 6,236 verses', () => {

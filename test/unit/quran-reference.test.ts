@@ -26,7 +26,9 @@ describe('getQuranArabic', () => {
   });
 
   test('numbers each verse ending of a passage', () => {
-    expect(getQuranArabic('112:1-2')).toBe(`${getQuranArabic('112:1')}\u00A0\u06DD١ ${getQuranArabic('112:2')}\u00A0\u06DD٢`);
+    expect(getQuranArabic('112:1-2')).toBe(
+      `${getQuranArabic('112:1')}\u00A0\u06DD١ ${getQuranArabic('112:2')}\u00A0\u06DD٢`,
+    );
   });
 
   test('leaves a verse unnumbered when the range stops before its end', () => {

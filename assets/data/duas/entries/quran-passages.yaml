@@ -64,7 +64,7 @@
 
 - id: al-ikhlas
   title: { bn: সূরা ইখলাস, en: Surah al-Ikhlas }
-  aliases: [কুল হুওয়াল্লাহু আহাদ, কুলহু আল্লাহ, সূরা এখলাস, তিন কুল]
+  aliases: [কুল হুওয়াল্লাহু আহাদ, কুলহু আল্লাহ, সূরা এখলাস, তিন কুল, চার কুল]
   usage:
     bn: সকালে ও সন্ধ্যায় তিনবার পড়ুন। ঘুমের আগে ইখলাস, ফালাক ও নাস পড়ে দুই হাতে ফুঁ দিয়ে শরীরে বুলিয়ে নিন; এভাবে তিনবার।
     en: Three times, morning and evening. At bedtime, recite al-Ikhlas, al-Falaq and an-Nas, blow into your hands and wipe your body, three times over.
@@ -83,7 +83,7 @@
 
 - id: al-falaq
   title: { bn: সূরা ফালাক, en: Surah al-Falaq }
-  aliases: [কুল আউযু বিরাব্বিল ফালাক, তিন কুল]
+  aliases: [কুল আউযু বিরাব্বিল ফালাক, তিন কুল, চার কুল]
   usage:
     bn: সকালে ও সন্ধ্যায় তিনবার পড়ুন। ঘুমের আগে ইখলাস, ফালাক ও নাস পড়ে দুই হাতে ফুঁ দিয়ে শরীরে বুলিয়ে নিন; এভাবে তিনবার।
     en: Three times, morning and evening. At bedtime, recite al-Ikhlas, al-Falaq and an-Nas, blow into your hands and wipe your body, three times over.
@@ -104,7 +104,7 @@
 
 - id: an-nas
   title: { bn: সূরা নাস, en: Surah an-Nas }
-  aliases: [কুল আউযু বিরাব্বিন নাস, তিন কুল]
+  aliases: [কুল আউযু বিরাব্বিন নাস, তিন কুল, চার কুল]
   usage:
     bn: সকালে ও সন্ধ্যায় তিনবার পড়ুন। ঘুমের আগে ইখলাস, ফালাক ও নাস পড়ে দুই হাতে ফুঁ দিয়ে শরীরে বুলিয়ে নিন; এভাবে তিনবার।
     en: Three times, morning and evening. At bedtime, recite al-Ikhlas, al-Falaq and an-Nas, blow into your hands and wipe your body, three times over.

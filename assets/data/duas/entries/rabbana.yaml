@@ -468,7 +468,7 @@
 
 - id: rabbana-25-74
   title: { bn: নেক জীবনসঙ্গী ও সন্তানের দোয়া, en: For joy in spouse and children }
-  aliases: [রাব্বানা হাবলানা মিন আযওয়াজিনা, পরিবারের জন্য দোয়া]
+  aliases: [রাব্বানা হাবলানা মিন আযওয়াজিনা, পরিবারের জন্য দোয়া, নেক সন্তান লাভের দোয়া]
   usage:
     bn: যেকোনো সময়, যতবার ইচ্ছা পড়ুন।
     en: At any time, as often as you wish.

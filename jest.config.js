@@ -23,6 +23,7 @@ const sharedOptions = {
 module.exports = {
   // With a cold transform cache, the first render of the routes takes over a minute.
   testTimeout: 180_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedOptions,

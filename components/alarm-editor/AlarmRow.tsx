@@ -20,7 +20,9 @@ export function AlarmRow({ kind }: { kind: AlarmKind }) {
   const { at, sound } = useNextOccurrence(kind);
   return (
     <AlarmTouchable kind={kind} testID={`alarm-${kind}`} className="flex-row items-center gap-3 px-4 py-2.5">
-      <AlarmBell kind={kind} />
+      <View aria-hidden>
+        <AlarmBell kind={kind} />
+      </View>
       <View className="flex-1">
         <Text variant="large" weight="semibold">
           {getEventName(kind)}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { SehriNotices } from '@/components/times/SehriNotices';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
@@ -8,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import type { Alarm, AlarmKind } from '@/lib/domain/alarms/alarm';
+import { followsIftarInRamadan } from '@/lib/domain/alarms/occurrence';
 import { getSelectedSound } from '@/lib/domain/alarms/sound';
 import { useAlarmContext, useAlarmStatus, useNextOccurrence } from '@/lib/hooks/use-alarms';
 import { useFormatter } from '@/lib/hooks/use-formatter';
@@ -62,6 +64,7 @@ export function AlarmSheet({ kind, onClose }: { kind: AlarmKind; onClose: () => 
       </ListGroup>
       <DeliveryNotice />
       <PauseNotice />
+      {kind === 'sehri' && <SehriNotices day={context.timetable.getDay(occurrence.date)} />}
       {(kind === 'awwabin' || kind === 'tahajjud') && <Notice message={t(`times.explanations.${kind}`)} />}
 
       <Section title={t('alarms.timing')}>
@@ -69,7 +72,7 @@ export function AlarmSheet({ kind, onClose }: { kind: AlarmKind; onClose: () => 
         {occurrence.isMovedIntoWindow && <Notice message={t('alarms.notes.movedIntoWindow', { time })} />}
         {occurrence.isAdhanReplaced && <Notice message={t('alarms.notes.adhanReplaced')} />}
         {alarm.clockMinute !== null && <Text tone="muted">{t('alarms.notes.clockTime')}</Text>}
-        {kind === 'maghrib' && <Text tone="muted">{t('alarms.notes.ramadanMaghrib')}</Text>}
+        {followsIftarInRamadan(kind) && <Text tone="muted">{t('alarms.notes.ramadanMaghrib')}</Text>}
       </Section>
 
       <Section title={t('alarms.weekdays')}>

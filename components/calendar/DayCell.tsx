@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text, type Tone } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { toBanglaDate } from '@/lib/domain/calendar/bangla-date';
-import { listDayMarks } from '@/lib/domain/calendar/day-marks';
+import { isEidMark, listDayMarks } from '@/lib/domain/calendar/day-marks';
 import { type CivilDate, FRIDAY, getDateParts, getWeekday } from '@/lib/domain/time/civil-date';
 import { useCalendarFormatter } from '@/lib/hooks/use-calendar-formatter';
 import { useFormatter } from '@/lib/hooks/use-formatter';
@@ -79,6 +79,7 @@ export function DayCell(props: DayCellProps) {
         className={mergeClasses(
           'min-h-[34px] min-w-[34px] items-center justify-center self-center rounded-full md:my-2',
           isToday ? 'bg-brand' : 'bg-transparent',
+          isMarked && marks.some(isEidMark) && 'border-2 border-accent',
         )}
       >
         <Text

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { FastingBasisPill } from '@/components/times/FastingBasisPill';
 import { FastingTiles } from '@/components/times/FastingTiles';
+import { IftarNotice } from '@/components/times/IftarNotice';
 import { Card } from '@/components/ui/Card';
 import { useTimelineState, useTimetable } from '@/lib/hooks/use-timetable';
 
@@ -13,6 +14,7 @@ export function NextFast() {
   const day = useTimetable().getDay(nextFastingEvent.date);
   return (
     <View testID="next-fast" className="gap-3">
+      <IftarNotice />
       <FastingHero event={nextFastingEvent} />
       <Card className="gap-2 p-3">
         <FastingTiles day={day} />

@@ -20,14 +20,18 @@ const SUN_EVENTS = ['sunrise', 'sunset'] as const;
 /** The running day from Fajr to Fajr, as a day timeline and a night timeline. */
 export function DayPlanner() {
   const { t } = useTranslation();
-  const { getEventName, formatDayTime } = useFormatter();
+  const { getEventName, formatDayTime, formatShortDate } = useFormatter();
   const timetable = useTimetable();
   const { date, currentPrayer } = useTimelineState();
-  const periods = getPeriods(timetable.getDay(currentPrayer?.date ?? date));
+  const runningDate = currentPrayer?.date ?? date;
+  const periods = getPeriods(timetable.getDay(runningDate));
 
   return (
     <Section title={t('home.planner.title')}>
       <Card className="gap-3">
+        {runningDate !== date && (
+          <Text tone="muted">{`${formatShortDate(runningDate)} – ${formatShortDate(runningDate + 1)}`}</Text>
+        )}
         <Timeline
           prayers={[periods.fajr, periods.dhuhr, periods.asr]}
           voluntary={[{ ...periods.ishraq, end: periods.chasht.start }, periods.chasht]}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { FastingBasisPill } from '@/components/times/FastingBasisPill';
 import { FastingTiles } from '@/components/times/FastingTiles';
 import { ForbiddenFastNotice } from '@/components/times/ForbiddenFastNotice';
+import { IftarNotice } from '@/components/times/IftarNotice';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { getRamadanDay } from '@/lib/domain/fasting/ramadan';
@@ -22,10 +23,14 @@ export function FastingCard({ event }: { event: FastingEvent }) {
   const ramadanDay = getRamadanDay(timetable, event.date);
 
   const captions = [formatRelativeDate(event.date, today)];
-  if (ramadanDay && !ramadanDay.isProvisional) captions.push(t('home.ramadanDay', { day: ramadanDay.dayNumber }));
+  if (ramadanDay && !ramadanDay.isProvisional) {
+    captions.push(t('home.ramadanDay', { day: ramadanDay.dayNumber }));
+    if (!event.isOfficial) captions.push(t('common.subjectToSighting'));
+  }
 
   return (
     <Card testID="fasting-card" className="gap-2 p-3">
+      <IftarNotice />
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-1">
         <View className="max-w-full">
           <Text variant="caption" tone="muted">

@@ -9,12 +9,15 @@ import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { getRamadanDay } from '@/lib/domain/fasting/ramadan';
 import type { TimelineState } from '@/lib/domain/prayer/timeline';
+import type { Instant } from '@/lib/domain/time/instant';
 import { useCurrentMinute } from '@/lib/hooks/use-clock';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useTimelineState, useTimetable, useToday } from '@/lib/hooks/use-timetable';
 
 function TodayDates() {
+  const { t } = useTranslation();
   const { formatDate, formatHijriDate, formatBanglaDate } = useFormatter();
   const timetable = useTimetable();
   const now = useCurrentMinute();
@@ -25,6 +28,11 @@ function TodayDates() {
         <Text testID="hijri-date" variant="large" weight="bold" tone="on-hero">
           {formatHijriDate(timetable.getHijriDateAt(now))}
         </Text>
+        {getRamadanDay(timetable, today)?.isProvisional && (
+          <Text weight="semibold" tone="on-hero-accent">
+            {t('common.eidOrThirtiethFast')}
+          </Text>
+        )}
         <View className="flex-row flex-wrap gap-x-4">
           <Text tone="on-hero-muted">{formatDate(today)}</Text>
           <Text tone="on-hero-muted">{formatBanglaDate(today, timetable.place.country)}</Text>
@@ -37,11 +45,23 @@ function TodayDates() {
   );
 }
 
+function SecondaryCountdown({ label, target }: { label: string; target: Instant }) {
+  return (
+    <View className="flex-row flex-wrap gap-x-2">
+      <Text weight="semibold" tone="on-hero-accent">
+        {label}
+      </Text>
+      <Countdown target={target} tone="on-hero-accent" />
+    </View>
+  );
+}
+
 function CurrentPeriod({ state }: { state: TimelineState }) {
   const { t } = useTranslation();
   const { getEventName, formatPeriodEnd, markApproximate } = useFormatter();
   const now = useCurrentMinute();
-  const { currentForbidden, currentPrayer, currentVoluntary } = state;
+  const { currentForbidden, currentPrayer, currentVoluntary, nextFastingEvent } = state;
+  const isWaitingForIftar = currentPrayer?.kind === 'maghrib' && nextFastingEvent.kind === 'iftar';
   const period = currentForbidden ?? currentPrayer ?? currentVoluntary;
   if (!period) return null;
 
@@ -63,11 +83,9 @@ function CurrentPeriod({ state }: { state: TimelineState }) {
       </View>
       <ProgressBar label={t('home.periodProgress')} fraction={(now - period.start) / (period.end - period.start)} />
       {period.kind === 'forbiddenSunrise' && (
-        <View className="flex-row flex-wrap gap-x-2">
-          <Text tone="on-hero">{t('times.duha.sunrise.countdown')}</Text>
-          <Countdown target={period.end} tone="on-hero" />
-        </View>
+        <SecondaryCountdown label={t('times.duha.sunrise.countdown')} target={period.end} />
       )}
+      {isWaitingForIftar && <SecondaryCountdown label={t('times.untilIftar')} target={nextFastingEvent.at} />}
       {period.kind === 'forbiddenSunset' && (
         <Text weight="semibold" tone="on-hero-accent">
           {t('times.asrException')}

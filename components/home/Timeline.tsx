@@ -27,7 +27,7 @@ interface TimelineProps {
 /** Two tracks of bands, with the forbidden periods across both and a marker at the current time. */
 export function Timeline({ prayers, voluntary, forbidden }: TimelineProps) {
   const { t } = useTranslation();
-  const { getEventName, formatTime, formatPeriod, formatPeriodEnd } = useFormatter();
+  const { getEventName, formatClock, formatTime, formatPeriod, formatPeriodEnd } = useFormatter();
   const now = useCurrentMinute();
   const [width, setWidth] = useState(0);
   const first = prayers[0];
@@ -83,7 +83,7 @@ export function Timeline({ prayers, voluntary, forbidden }: TimelineProps) {
         </Text>
         {containsNow && (
           <Text isFixedSize variant="caption" weight="bold" tone="accent">
-            {t('common.now')} {formatTime(now)}
+            {t('common.now')} {formatClock(now)}
           </Text>
         )}
         <Text isFixedSize variant="caption" tone="muted">

@@ -19,7 +19,7 @@ export function OnboardingStep({ illustration, title, subtitle, message, childre
   return (
     <SafeAreaView role="main" style={{ flex: 1 }}>
       <WriteErrorBanner />
-      <ScrollView contentContainerClassName="grow items-center p-4">
+      <ScrollView tabIndex={0} contentContainerClassName="grow items-center p-4">
         <View className="self-end">
           <LanguageButton />
         </View>
@@ -32,13 +32,11 @@ export function OnboardingStep({ illustration, title, subtitle, message, childre
             {subtitle}
           </Text>
         </View>
-        <View className="w-full max-w-[420px] gap-3 pb-6">
-          <Text tone="muted" className="pb-2 text-center">
-            {message}
-          </Text>
-          {children}
-        </View>
+        <Text tone="muted" className="max-w-[420px] text-center">
+          {message}
+        </Text>
       </ScrollView>
+      <View className="w-full max-w-[452px] gap-3 self-center px-4 pb-6 pt-1">{children}</View>
     </SafeAreaView>
   );
 }

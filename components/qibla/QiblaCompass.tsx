@@ -38,11 +38,11 @@ export function QiblaCompass({ coordinates, bearing }: { coordinates: Coordinate
   const isLandscape = width > height;
   return (
     <>
+      {isLandscape && <Notice icon="phone-portrait-outline" message={t('qibla.usePortrait')} />}
       <CompassHero bearing={bearing} sensorHeading={sensorHeading} />
       {status === 'needsCalibration' && (
         <Notice severity="warning" icon="infinite-outline" message={t('qibla.calibrate')} />
       )}
-      {isLandscape && <Notice icon="phone-portrait-outline" message={t('qibla.usePortrait')} />}
     </>
   );
 }

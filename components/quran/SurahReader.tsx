@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { QueryView } from '@/components/ui/QueryView';
@@ -13,6 +13,9 @@ import { SurahFooter } from './SurahFooter';
 import { SurahHeading } from './SurahHeading';
 import { VerseList } from './VerseList';
 
+/** A shorter visit with no scrolling does not replace the saved reading position. */
+const MIN_READING_TIME_MS = 10_000;
+
 interface SurahReaderProps {
   contents: QuranContents;
   surah: Surah;
@@ -20,7 +23,7 @@ interface SurahReaderProps {
 }
 
 export function SurahReader({ contents, surah, initialVerse }: SurahReaderProps) {
-  const { savePosition } = useReadingPosition();
+  const { positionQuery, savePosition } = useReadingPosition();
   const [scalePercent] = useSetting('readerScalePercent');
   const { width } = useWindowDimensions();
   const [currentVerse, setCurrentVerse] = useState(initialVerse);
@@ -34,6 +37,17 @@ export function SurahReader({ contents, surah, initialVerse }: SurahReaderProps)
     setCurrentVerse(verse);
     savePosition({ surah: surah.number, verse });
   }
+
+  function handleTopVerse(verse: number): void {
+    const hasSavedPosition = positionQuery.data !== null;
+    if (verse !== currentVerse || !hasSavedPosition) recordVerse(verse);
+  }
+
+  const recordCurrentVerse = useEffectEvent(() => recordVerse(currentVerse));
+  useEffect(() => {
+    const timeoutId = setTimeout(recordCurrentVerse, MIN_READING_TIME_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   function jumpToVerse(verse: number): void {
     recordVerse(verse);
@@ -57,7 +71,7 @@ export function SurahReader({ contents, surah, initialVerse }: SurahReaderProps)
             initialVerse={currentVerse}
             header={<SurahHeading surah={surah} basmala={basmala} />}
             footer={<SurahFooter surahs={contents.surahs} currentNumber={surah.number} />}
-            onTopVerseChange={recordVerse}
+            onTopVerseChange={handleTopVerse}
           />
         )}
       </QueryView>

@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { Stack, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -14,6 +14,9 @@ import { CounterPicker } from './CounterPicker';
 import { TapTarget } from './TapTarget';
 import { TargetPicker } from './TargetPicker';
 
+// The ring does not fit a phone in landscape.
+const SCREEN_OPTIONS = { orientation: 'portrait_up' } as const;
+
 export function TasbihScreen() {
   const { t } = useTranslation();
   const { wakeLock } = useServices();
@@ -23,6 +26,7 @@ export function TasbihScreen() {
 
   return (
     <StackScreen title={t('navigation.tasbih')}>
+      <Stack.Screen options={SCREEN_OPTIONS} />
       {/* On iOS, a bounce would cancel a tap whose finger slides a little. */}
       <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
         <QueryView query={stateQuery}>

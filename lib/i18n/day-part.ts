@@ -21,10 +21,12 @@ const EVENT_DAY_PARTS: Partial<Record<EventKind, DayPart>> = {
 };
 
 export function getDayPart(minuteOfDay: number, event?: EventKind): DayPart {
+  const hour = minuteOfDay / 60;
   const eventDayPart = event && EVENT_DAY_PARTS[event];
+  // At high latitudes the sun can set around midnight.
+  if (eventDayPart === 'evening' && (hour >= 23 || hour < 4)) return 'night';
   if (eventDayPart) return eventDayPart;
 
-  const hour = minuteOfDay / 60;
   const isSunUp = event === 'sunrise' || event === 'forbiddenSunrise' || event === 'ishraq';
   if (!isSunUp && (hour < 4 || hour >= 19.5)) return 'night';
   if (hour < 6) return 'dawn';

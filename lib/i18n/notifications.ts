@@ -59,6 +59,17 @@ function formatStatus(occurrence: Occurrence, { t, formatter, timetable }: TextC
   return at === offsetBase ? t('notifications.started') : t('notifications.startedAgo', { duration });
 }
 
+function listFastingWarnings({ kind, date }: Occurrence, { t, formatter, timetable }: TextContext): string[] {
+  if (kind !== 'sehri' && kind !== 'iftar') return [];
+  const forbiddenFast = getForbiddenFast(timetable, date);
+  const { cautiousSehriEnd } = timetable.getDay(date);
+  const warnings = forbiddenFast ? [createCalendarFormatter(formatter).describeForbiddenFast(forbiddenFast)] : [];
+  if (kind === 'sehri' && cautiousSehriEnd !== null) {
+    warnings.push(t('times.cautiousSehri', { time: formatter.formatTime(cautiousSehriEnd) }));
+  }
+  return warnings;
+}
+
 function formatBody({ at, occurrences }: PlannedAlarm, context: TextContext): string {
   const { t, formatter, timetable } = context;
   const lines = occurrences.map((occurrence) => {
@@ -66,9 +77,7 @@ function formatBody({ at, occurrences }: PlannedAlarm, context: TextContext): st
     return occurrences.length === 1 ? status : `${formatter.getEventName(occurrence.kind)}: ${status}`;
   });
 
-  const fastingAlarm = occurrences.find(({ kind }) => kind === 'sehri' || kind === 'iftar');
-  const forbiddenFast = fastingAlarm && getForbiddenFast(timetable, fastingAlarm.date);
-  if (forbiddenFast) lines.unshift(createCalendarFormatter(formatter).describeForbiddenFast(forbiddenFast));
+  lines.unshift(...occurrences.flatMap((occurrence) => listFastingWarnings(occurrence, context)));
 
   const { currentForbidden } = getTimelineState(timetable, at);
   if (currentForbidden) {

@@ -72,6 +72,16 @@ test("the forbidden period before sunset says to pray today's Asr", async ({ pag
   await expect(page.getByTestId('current-period')).toContainText("If you have not prayed today's Asr, pray it now");
 });
 
+test('between Maghrib and iftar, the hero counts down to iftar', async ({ page }) => {
+  await openApp(page, '/', { now: '2027-02-09T17:50:00+06:00' });
+  await expect(page.getByTestId('current-period')).toContainText(/Now: Maghrib.*Iftar in/);
+});
+
+test('just after iftar, Home says that it has come', async ({ page }) => {
+  await openApp(page, '/', { now: '2027-02-09T17:52:00+06:00' });
+  await expect(page.getByTestId('fasting-card')).toContainText("It is time for today's iftar (5:52 PM).");
+});
+
 test('a forbidden period explains itself', async ({ page }) => {
   await openApp(page);
   await page.getByTestId('period-forbiddenZawal').click();

@@ -31,7 +31,7 @@ test('acceptance check 12: a denied location opens the picker, and a district ma
   await page.getByRole('button', { name: 'Use GPS' }).click();
   await expect(page.getByText('Location permission was not given.')).toBeVisible();
 
-  await page.getByLabel('Search district or city').fill('Bogra');
+  await page.getByRole('textbox', { name: 'District or city' }).fill('Bogra');
   await page.getByText('Bogura', { exact: true }).click();
   await page.getByRole('button', { name: 'Not now' }).click();
 
@@ -65,7 +65,7 @@ test('an inaccurate fix keeps the saved place and shows a banner', async ({ page
 test('a place used earlier is saved and can be deleted', async ({ page }) => {
   await openApp(page);
   await page.getByRole('button', { name: 'Dhaka, change location' }).click();
-  await page.getByLabel('Search district or city').fill('রিয়াদ');
+  await page.getByRole('textbox', { name: 'District or city' }).fill('রিয়াদ');
   await expect(getFirstPlace(page)).toContainText('Riyadh');
   await getFirstPlace(page).click();
 

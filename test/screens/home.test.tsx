@@ -89,7 +89,7 @@ test.each(['throw', 'hang'])('a place search that is set to %s offers the distri
   const placeSearch = Object.assign(createFakePlaceSearch(), { behavior });
   await renderApp('/', { placeSearch });
   await fireEvent.press(screen.getByRole('button', { name: 'Dhaka, change location' }));
-  await fireEvent.changeText(screen.getByLabelText('Search district or city'), 'london');
+  await fireEvent.changeText(screen.getByLabelText('District or city'), 'london');
   await act(() => jest.advanceTimersByTimeAsync(SEARCH_TIMEOUT_MS + 100));
 
   expect(screen.getByText('No connection; pick a district instead')).toBeOnTheScreen();

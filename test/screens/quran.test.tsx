@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { renderApp } from '../support/render-app';
 import { createTestRuntime } from '../support/test-runtime';
@@ -49,6 +49,18 @@ describe('the reader', () => {
     await renderApp(`/quran/${surah}`);
     await findVerse(`${surah}:1`);
     expect(screen.queryAllByTestId('basmala')).toHaveLength(expectedCount);
+  });
+
+  test.each([
+    [2000, { surah: 18, verse: 50 }],
+    [10_000, { surah: 1, verse: 1 }],
+  ])('after %i ms in another surah, the reading position is %j', async (durationMs, expected) => {
+    const { services, userDatabase } = await createTestRuntime();
+    await services.bookmarks.saveReadingPosition({ surah: 18, verse: 50 });
+    await renderApp('/quran/1', { userDatabase });
+    await findVerse('1:1');
+    await act(() => jest.advanceTimersByTimeAsync(durationMs));
+    expect(await services.bookmarks.loadReadingPosition()).toEqual(expected);
   });
 
   test('a verse of prostration is marked', async () => {

@@ -31,6 +31,10 @@ describe('ring times', () => {
     expect(first.localTime).toBe('2027-02-09 17:55');
   });
 
+  test('in Ramadan, Awwabin does not ring before iftar', async () => {
+    expect((await getFirstNotification({ awwabin: {} }, FIRST_OF_RAMADAN)).localTime).toBe('2027-02-09 17:52');
+  });
+
   test("London's Dhuhr alarm moves by an hour with the clock change", async () => {
     const runtime = await createRuntimeWithAlarms({ dhuhr: {} }, { place: 'london', now: '2027-03-27T00:00:00Z' });
     const [saturday, sunday] = listPending(runtime);
@@ -131,6 +135,11 @@ describe('notification text', () => {
   test('a sehri alarm on Eid says that fasting is forbidden', async () => {
     const first = await getFirstNotification({ sehri: {} }, { now: '2027-05-17T00:00:00+06:00' });
     expect(first.body).toMatch(/^Eid al-Adha: fasting is forbidden/);
+  });
+
+  test("London's sehri alarm in June gives the cautious time", async () => {
+    const first = await getFirstNotification({ sehri: {} }, { place: 'london', now: '2027-06-20T21:30:00Z' });
+    expect(first.body).toContain('finish eating by the middle of the night (1:02 AM)');
   });
 
   test('a sehri alarm at the end of sehri says that it has ended', async () => {

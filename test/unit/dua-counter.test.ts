@@ -20,8 +20,12 @@ test('an unfinished dua count is resumed', () => {
   expect(reopenAtCount(40).active.count).toBe(40);
 });
 
-test('a dua count that ended on its target starts again', () => {
-  expect(reopenAtCount(100).active.count).toBe(0);
+test.each([100, 101])('a recitation that ended at %i starts again', (count) => {
+  expect(reopenAtCount(count).active.count).toBe(0);
+});
+
+test('a total of several rounds is kept', () => {
+  expect(reopenAtCount(500).active.count).toBe(500);
 });
 
 test('a long title is cut at a word to fit a counter name', () => {

@@ -14,6 +14,7 @@ test.each([
   ['14:55', 'asr', 'বিকাল ২:৫৫'],
   ['17:15', 'iftar', 'সন্ধ্যা ৫:১৫'],
   ['17:50', 'isha', 'সন্ধ্যা ৫:৫০'],
+  ['00:04', 'sunset', 'রাত ১২:০৪'],
   ['00:05', 'tahajjud', 'রাত ১২:০৫'],
 ])('%s for %s is %s', (time, event, expected) => {
   expect(bangla.formatTime(Date.parse(`2027-01-15T${time}:00+06:00`), event)).toBe(expected);

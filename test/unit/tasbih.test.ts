@@ -38,11 +38,11 @@ test.each(['', '0', '১০০০০', '-5', '3.5', '1e3', 'ten'])('target "%s" 
   expect(parseTarget(text)).toBeNull();
 });
 
-test.each(['ক', 'ক'.repeat(40), '📿'.repeat(40)])('name "%s" is accepted and trimmed', (name) => {
+test.each(['ক', 'ক'.repeat(40), 'কি'.repeat(40), '📿'.repeat(40)])('name "%s" is accepted and trimmed', (name) => {
   expect(parseCounterName(` ${name} `)).toBe(name);
 });
 
-test.each(['', '   ', 'a'.repeat(41)])('name "%s" is rejected', (text) => {
+test.each(['', '   ', '\u200C', 'a'.repeat(41)])('name "%s" is rejected', (text) => {
   expect(parseCounterName(text)).toBeNull();
 });
 

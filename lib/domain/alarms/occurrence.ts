@@ -39,7 +39,7 @@ export interface Occurrence {
   at: Instant;
   /** The shown time of the prayer or event. */
   eventAt: Instant;
-  /** What the offset counts from: `eventAt`, or iftar for Maghrib in Ramadan. */
+  /** What the offset counts from: `eventAt`, or iftar for Maghrib and Awwabin in Ramadan. */
   offsetBase: Instant;
   sound: AlarmSound;
   isAdhanReplaced: boolean;
@@ -56,14 +56,18 @@ export function isActiveOnDate({ kind, weekdays }: Alarm, date: CivilDate): bool
   return weekdays.includes(getWeekday(kind === 'tahajjud' ? date + 1 : date));
 }
 
+/** People break their fast at the first sound after sunset, so these kinds count their offset from iftar. */
+export function followsIftarInRamadan(kind: AlarmKind): boolean {
+  return kind === 'maghrib' || kind === 'awwabin';
+}
+
 export function getOccurrence(alarm: Alarm, date: CivilDate, context: AlarmContext): Occurrence {
   const { kind, offsetMin, clockMinute } = alarm;
   const { timetable } = context;
   const day = timetable.getDay(date);
   const eventAt = day.shown[ALARM_TIME_FIELDS[kind]];
 
-  // People break their fast at the Maghrib adhan, so in Ramadan its offset counts from iftar.
-  const offsetBase = kind === 'maghrib' && isRamadanDay(timetable, date) ? day.shown.iftar : eventAt;
+  const offsetBase = followsIftarInRamadan(kind) && isRamadanDay(timetable, date) ? day.shown.iftar : eventAt;
   const usesClockTime = kind === 'chasht' && clockMinute !== null;
   const requestedAt = usesClockTime
     ? getInstantAt(date, clockMinute, timetable.place.tz)

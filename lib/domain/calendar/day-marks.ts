@@ -38,6 +38,11 @@ const FIXED_MARKS: { mark: DayMark; month: number; days: number[] }[] = [
 const QADR_EVE_DAY_NUMBER = 26;
 const WHITE_DAYS = [13, 14, 15];
 const NIGHT_MARKS: DayMark[] = ['mirajNight', 'baratNight', 'qadrNight'];
+const EID_MARKS: DayMark[] = ['eidAlFitr', 'eidOrThirtiethFast', 'eidAfterThirtiethFast', 'eidAlAdha'];
+
+export function isEidMark(mark: DayMark): boolean {
+  return EID_MARKS.includes(mark);
+}
 
 export function isNightMark(mark: DayMark): boolean {
   return NIGHT_MARKS.includes(mark);

@@ -37,8 +37,8 @@ export function parseTarget(text: string): number | null {
   return parseWholeNumberInRange(text, TARGET_RANGE);
 }
 
-/** Returns the trimmed name, or null if its length in code points is outside `NAME_LENGTH_RANGE`. */
+/** Returns the trimmed name, or null if its length is outside `NAME_LENGTH_RANGE`. Vowel signs and joiners do not count. */
 export function parseCounterName(text: string): string | null {
   const name = text.trim();
-  return isInRange([...name].length, NAME_LENGTH_RANGE) ? name : null;
+  return isInRange([...name.replace(/[\p{M}\p{Cf}]/gu, '')].length, NAME_LENGTH_RANGE) ? name : null;
 }

@@ -55,12 +55,12 @@ export function activateUnnamedCounter(state: TasbihState, now: Instant): Tasbih
   return { active: createUnnamedCounter(getNextTimestamp(state, now)), inactive: getAllCounters(state) };
 }
 
-/** Resumes the dua's counter, or starts it from zero if it is new or its last recitation ended on the target. */
+/** Resumes the dua's counter, or restarts it after one finished recitation. A total of two rounds or more is kept. */
 export function activateDuaCounter(state: TasbihState, duaCounter: DuaCounter, now: Instant): TasbihState {
   const counters = getAllCounters(state);
   const counter = counters.find(({ id }) => id === duaCounter.id) ?? { ...duaCounter, count: 0 };
   const { target } = duaCounter;
-  const count = counter.count === target ? 0 : counter.count;
+  const count = Math.floor(counter.count / target) === 1 ? 0 : counter.count;
   return {
     active: { ...counter, target, count, updatedAt: getNextTimestamp(state, now) },
     inactive: counters.filter((other) => other !== counter),

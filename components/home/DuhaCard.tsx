@@ -30,7 +30,7 @@ export function DuhaCard() {
         <Icon name={icon} size={28} tone={tone} />
         <View className="flex-1">
           <Text variant="caption" tone="muted">
-            {t('navigation.duha')} · {formatRelativeDate(date, today)}
+            {t('navigation.duha')}
           </Text>
           <Text variant="large" weight="bold" tone={tone}>
             {t(`times.duha.${phase}.title`)}
@@ -38,6 +38,11 @@ export function DuhaCard() {
         </View>
         <Icon name="chevron-forward" size={18} tone="muted" />
       </Touchable>
+      {date !== today && (
+        <Text weight="semibold" tone="muted" className="-mb-1 px-1">
+          {formatRelativeDate(date, today)}
+        </Text>
+      )}
       <EventTiles
         day={day}
         kinds={['ishraq', 'chasht']}

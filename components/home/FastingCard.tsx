@@ -31,16 +31,14 @@ export function FastingCard({ event }: { event: FastingEvent }) {
   return (
     <Card testID="fasting-card" className="gap-2 p-3">
       <IftarNotice />
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-1">
-        <View className="max-w-full">
-          <Text variant="caption" tone="muted">
-            {captions.join(' · ')}
-          </Text>
+      <View className="px-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text role="heading" aria-level={2} variant="large" weight="bold">
             {t('times.sehriAndIftar')}
           </Text>
+          <FastingBasisPill isOfficial={event.isOfficial} />
         </View>
-        <FastingBasisPill isOfficial={event.isOfficial} />
+        <Text tone="muted">{captions.join(' · ')}</Text>
       </View>
       <ForbiddenFastNotice date={event.date} />
       <FastingTiles day={timetable.getDay(event.date)} />

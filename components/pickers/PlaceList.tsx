@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -22,15 +22,23 @@ function toListItems({ heading, places, isSaved = false }: PlaceGroup): ListItem
 }
 
 interface PlaceListProps {
+  /** A change scrolls the list to its top. */
+  searchText: string;
   groups: PlaceGroup[];
   header: ReactElement;
   onSelect: (place: Place) => void;
 }
 
-export function PlaceList({ groups, header, onSelect }: PlaceListProps) {
+export function PlaceList({ searchText, groups, header, onSelect }: PlaceListProps) {
   const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [searchText]);
+
   return (
     <FlashList
+      ref={listRef}
       data={groups.flatMap(toListItems)}
       getItemType={(item) => item.type}
       renderItem={({ item }) =>

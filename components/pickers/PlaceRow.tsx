@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +15,7 @@ interface PlaceRowProps {
   onSelect: (place: Place) => void;
 }
 
-export function PlaceRow({ place, isSaved, onSelect }: PlaceRowProps) {
+export const PlaceRow = memo(function PlaceRow({ place, isSaved, onSelect }: PlaceRowProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [language] = useSetting('language');
@@ -42,4 +43,4 @@ export function PlaceRow({ place, isSaved, onSelect }: PlaceRowProps) {
       )}
     </View>
   );
-}
+});

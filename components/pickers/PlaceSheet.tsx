@@ -71,8 +71,7 @@ export function PlaceSheet({ onClose }: { onClose: () => void }) {
       <QueryView query={directoryQuery}>
         {([districts, cities]) => (
           <PlaceList
-            // A new first result starts a new list, scrolled to its top.
-            key={search.hasFailed ? 'failed' : search.results?.[0]?.id}
+            searchText={searchText}
             groups={listGroups(districts, cities)}
             header={header}
             onSelect={selection.mutate}

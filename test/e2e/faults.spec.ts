@@ -44,3 +44,15 @@ test('a second tab says that the first holds the database', async ({ page, conte
   await secondTab.goto('/');
   await expect(secondTab.getByText('Prohor is open in another tab')).toBeVisible();
 });
+
+test('a bookmark opens its dua after the content database has been replaced', async ({ page }) => {
+  await openApp(page, '/dua/before-sleep');
+  await page.getByRole('button', { name: 'Bookmark', exact: true }).click();
+  await page.evaluate(() => window.runSql('PRAGMA user_version = 1', 'content.db'));
+  await page.evaluate(() => window.runSql('ALTER TABLE duas RENAME TO old_duas', 'content.db'));
+
+  await restartApp(page, '/bookmarks');
+  await page.getByRole('link', { name: 'Before sleep' }).click();
+
+  await expect(page.getByText('Bukhari 6324')).toBeVisible();
+});

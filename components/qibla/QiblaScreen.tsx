@@ -1,7 +1,7 @@
-import { Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { PlaceChip } from '@/components/pickers/PlaceChip';
+import { PortraitLock } from '@/components/shell/PortraitLock';
 import { StackScreen } from '@/components/shell/Screen';
 import { ScrollContent } from '@/components/shell/ScrollContent';
 import { Pane, SplitPanes } from '@/components/shell/SplitPanes';
@@ -18,8 +18,6 @@ import { QiblaCompass } from './QiblaCompass';
 import { StaticHero } from './StaticHero';
 import { SunGuide } from './SunGuide';
 
-// The sensors report the heading of the device's top edge, which is the top of the screen only in portrait.
-const SCREEN_OPTIONS = { orientation: 'portrait_up' } as const;
 const DISTANCE_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
 
 function QiblaTiles({ bearing, distanceKm }: Qibla) {
@@ -50,7 +48,8 @@ export function QiblaScreen() {
 
   return (
     <StackScreen title={t('navigation.qibla')} actions={<PlaceChip />}>
-      <Stack.Screen options={SCREEN_OPTIONS} />
+      {/* The sensors report the heading of the device's top edge, which is the top of the screen only in portrait. */}
+      <PortraitLock />
       {qibla.isAtKaaba ? (
         <ScrollContent>
           <StaticHero explanation={t('qibla.atKaabaMessage')}>

@@ -1,8 +1,9 @@
-import { Stack, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { PortraitLock } from '@/components/shell/PortraitLock';
 import { StackScreen } from '@/components/shell/Screen';
 import { useContentStyle } from '@/components/shell/use-content-style';
 import { QueryView } from '@/components/ui/QueryView';
@@ -14,9 +15,6 @@ import { CounterPicker } from './CounterPicker';
 import { TapTarget } from './TapTarget';
 import { TargetPicker } from './TargetPicker';
 
-// The ring does not fit a phone in landscape.
-const SCREEN_OPTIONS = { orientation: 'portrait_up' } as const;
-
 export function TasbihScreen() {
   const { t } = useTranslation();
   const { wakeLock } = useServices();
@@ -26,7 +24,8 @@ export function TasbihScreen() {
 
   return (
     <StackScreen title={t('navigation.tasbih')}>
-      <Stack.Screen options={SCREEN_OPTIONS} />
+      {/* The ring does not fit a phone in landscape. */}
+      <PortraitLock />
       {/* On iOS, a bounce would cancel a tap whose finger slides a little. */}
       <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
         <QueryView query={stateQuery}>

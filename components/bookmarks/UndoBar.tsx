@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useContentStyle } from '@/components/shell/use-content-style';
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
+import { LiveText } from '@/components/ui/LiveText';
 
 export function UndoBar({ onUndo }: { onUndo: () => void }) {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function UndoBar({ onUndo }: { onUndo: () => void }) {
       style={{ paddingHorizontal, paddingBottom: insets.bottom }}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 py-1">
-        <Text role="alert">{t('bookmarks.deleted')}</Text>
+        <LiveText role="alert">{t('bookmarks.deleted')}</LiveText>
         <Button
           variant="link"
           icon="arrow-undo-outline"
